@@ -1,0 +1,33 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@domain/(.*)$': '<rootDir>/domain/$1' };
+
+/** Packages that ship only ES modules, which Jest has to convert. */
+const SERVER_MODULES = [
+  'p-map',
+  'p-retry',
+  'is-network-error',
+  'fontkit',
+  'file-type',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  '@tokenizer',
+  '@borewit',
+];
+
+const nodeProject = (displayName, testMatch) => ({
+  displayName,
+  testMatch,
+  moduleNameMapper,
+  modulePathIgnorePatterns: ['<rootDir>/.local'],
+  testEnvironment: 'node',
+  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${SERVER_MODULES.join('|')})/)`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    nodeProject('unit', ['<rootDir>/{domain,functions,office}/**/__tests__/*.test.ts']),
+    nodeProject('backend', ['<rootDir>/test/{api,rules,office,faults}/*.test.ts']),
+  ],
+};
