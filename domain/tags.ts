@@ -1,0 +1,61 @@
+import { uniqBy } from 'es-toolkit';
+import { FIRST_YEAR } from './calendar';
+import { LIMITS } from './limits';
+import { characterCount, tidyText } from './text';
+
+export const TAG_KINDS = ['album', 'genre', 'year', 'custom'] as const;
+export type TagKind = (typeof TAG_KINDS)[number];
+
+export interface Tag {
+  kind: TagKind;
+  value: string;
+}
+
+export const TAGS_PER_SONG: Record<TagKind, number> = { album: 1, genre: 3, year: 1, custom: 20 };
+const CUSTOM_TAG_LENGTH = 30;
+
+export interface TagProblem {
+  code: 'tooMany' | 'badLength' | 'badYear';
+  kind: TagKind;
+  /** The most tags, the most characters or the latest year. */
+  limit: number;
+}
+
+/** A tag as filters name it: `album:Night Drive`. */
+export const tagLabel = ({ kind, value }: Tag) => `${kind}:${value}`;
+
+export function readTagLabel(label: string): Tag | null {
+  const kind = TAG_KINDS.find((candidate) => label.startsWith(`${candidate}:`));
+  const value = kind && tidyText(label.slice(kind.length + 1));
+  return kind && value ? { kind, value } : null;
+}
+
+/** Equal for two tidy tags that differ only in case. */
+export const tagKey = (tag: Tag) => tagLabel(tag).toLowerCase();
+
+function kindProblem(kind: TagKind, values: string[], thisYear: number): TagProblem | null {
+  if (values.length > TAGS_PER_SONG[kind]) return { code: 'tooMany', kind, limit: TAGS_PER_SONG[kind] };
+  if (kind === 'year') {
+    const limit = thisYear + 1;
+    const isYear = (value: string) => /^\d{4}$/.test(value) && +value >= FIRST_YEAR && +value <= limit;
+    return values.every(isYear) ? null : { code: 'badYear', kind, limit };
+  }
+  const limit = kind === 'custom' ? CUSTOM_TAG_LENGTH : LIMITS.nameLength;
+  const fits = (value: string) => value !== '' && characterCount(value) <= limit;
+  return values.every(fits) ? null : { code: 'badLength', kind, limit };
+}
+
+/** Tidies a song's whole set of tags, drops duplicates, and lists each kind that breaks a limit. */
+export function reviewTags(typed: readonly Tag[], thisYear: number): { tags: Tag[]; problems: TagProblem[] } {
+  const tidy = typed.map(({ kind, value }) => ({ kind, value: tidyText(value) }));
+  const tags = uniqBy(tidy, tagKey);
+  const valuesOf = (kind: TagKind) => tags.filter((tag) => tag.kind === kind).map((tag) => tag.value);
+  return { tags, problems: TAG_KINDS.flatMap((kind) => kindProblem(kind, valuesOf(kind), thisYear) ?? []) };
+}
+
+export const describeTagProblem = ({ code, kind, limit }: TagProblem) =>
+  ({
+    tooMany: `A song can have at most ${limit} ${kind} ${limit === 1 ? 'tag' : 'tags'}`,
+    badLength: `Each ${kind} tag must have 1 to ${limit} characters`,
+    badYear: `The release year must be from ${FIRST_YEAR} to ${limit}`,
+  })[code];
