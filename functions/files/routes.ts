@@ -1,0 +1,4 @@
+import type { MemberContext } from '../http/callers';
+import type { Route } from '../http/route';
+
+export const fileRoutes: Route<MemberContext>[] = [];

@@ -1,0 +1,91 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { compact, difference, groupBy, randomInt } from 'es-toolkit';
+import { sumExactly } from '@domain/money';
+import { Refusal } from '@domain/refusal';
+import type { Backend } from '../backend';
+import { memberDocument, readMember, toMember, type Member } from '../members/member';
+import type { Writer } from '../storage/documents';
+import { keepPacks, releasePacks } from '../storage/packs';
+import { writeValues } from '../storage/values';
+import { bundleStatements } from './bundles';
+import { packsOf, readLedger, volumesHolding, type Ledger, type LedgerEntries } from './ledger';
+import { updateReferences } from './references';
+import { chooseSpellings } from './source';
+import { compileYearbooks, readSummaries } from './yearbooks';
+
+const ATTEMPTS = 25;
+const PAUSE_MS = 100;
+
+export interface LedgerChange<Answer> {
+  answer: Answer;
+  /** Left out where nothing is to change. */
+  entries?: Partial<LedgerEntries>;
+  /** Writes that must happen if and only if the entries change: mail and the audit record. */
+  alongside?: (writer: Writer) => void;
+}
+
+async function nextEdition(
+  backend: Backend,
+  ownerId: string,
+  before: Ledger,
+  entries: Partial<LedgerEntries>,
+) {
+  const { statements } = entries;
+  if (!statements) return { ...before, ...entries };
+
+  // Where all of a currency's lines together stay exact, so does any report over some of them.
+  for (const inCurrency of Object.values(groupBy(statements, ({ currency }) => currency))) {
+    sumExactly(inCurrency.map(({ magnitude }) => magnitude));
+  }
+  const bundles = await bundleStatements(backend, ownerId, statements, before.bundles);
+  const yearbooks = await compileYearbooks(
+    backend,
+    ownerId,
+    volumesHolding(statements, bundles),
+    before.yearbooks,
+  );
+  const summaries = await readSummaries(backend, yearbooks);
+  const spellings = chooseSpellings(summaries.flatMap(({ sourceKeys }) => sourceKeys));
+  return { ...before, ...entries, bundles, yearbooks, spellings };
+}
+
+/** Writes the new edition, then points the member at it, unless another change got there first. */
+async function tryToPublish(backend: Backend, member: Member, before: Ledger, change: LedgerChange<unknown>) {
+  if (!change.entries) return true;
+  const after: Ledger = await nextEdition(backend, member.id, before, change.entries);
+  const ledgerId = await writeValues(backend, { ownerId: member.id, purpose: 'ledger' }, { ledger: after });
+  const packsBefore = compact([member.ledgerId, ...packsOf(before)]);
+  const packsAfter = [ledgerId, ...packsOf(after)];
+
+  return backend.db.runTransaction(async (transaction) => {
+    const reference = memberDocument(backend, member.id);
+    const current = toMember(await transaction.get(reference)).ledgerId;
+    // A commit whose answer was lost is tried again by the SDK, and then finds its own edition.
+    if (current !== member.ledgerId) return current === ledgerId;
+    transaction.update(reference, { ledgerId });
+    keepPacks(backend, transaction, difference(packsAfter, packsBefore));
+    releasePacks(backend, transaction, difference(packsBefore, packsAfter));
+    updateReferences(backend, transaction, { memberId: member.id, before, after });
+    change.alongside?.(transaction);
+    return true;
+  });
+}
+
+/**
+ * The only way that statements and payments change. `decide` looks at the current ledger and refuses, or
+ * says what is to change. Where the ledger changes meanwhile it is asked again, so its checks always hold.
+ */
+export async function changeLedger<Answer>(
+  backend: Backend,
+  memberId: string,
+  decide: (ledger: Ledger) => LedgerChange<Answer> | Promise<LedgerChange<Answer>>,
+): Promise<Answer> {
+  for (let attempt = 1; attempt <= ATTEMPTS; attempt++) {
+    const member = await readMember(backend, memberId);
+    const ledger = await readLedger(backend, member);
+    const change = await decide(ledger);
+    if (await tryToPublish(backend, member, ledger, change)) return change.answer;
+    await pause(randomInt(PAUSE_MS * attempt));
+  }
+  throw new Refusal('too_often', "This member's ledger is being changed by others. Try again.");
+}

@@ -1,0 +1,49 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { Account } from '@domain/calls/account';
+import { Refusal } from '@domain/refusal';
+import type { Services } from '../backend';
+import { recordOf } from '../storage/documents';
+
+/** Tells, in the one document that every request reads, whether anything remembered is still current. */
+export interface RepertoireHead {
+  /** Goes up with every change to a row. */
+  revision: number;
+  /** How many rows there are, which is the next row's number. */
+  rows: number;
+  /** How many of them are in the repertoire now. */
+  listed: number;
+  snapshot: { packId: string; revision: number } | null;
+}
+
+export interface Member extends Account {
+  disabled: boolean;
+  /** The pack that holds the member's current ledger. */
+  ledgerId: string | null;
+  repertoire: RepertoireHead;
+}
+
+export const NO_RIGHTS_DATA = {
+  ledgerId: null,
+  repertoire: { revision: 0, rows: 0, listed: 0, snapshot: null },
+} satisfies Partial<Member>;
+
+export const memberCollection = ({ db }: Services) => db.collection('users');
+
+export const memberDocument = (services: Services, memberId: string) =>
+  memberCollection(services).doc(memberId);
+
+export const toMember = (snapshot: DocumentSnapshot): Member => ({
+  ...recordOf<Omit<Member, 'id'>>(snapshot),
+  id: snapshot.id,
+});
+
+export const readMember = async (services: Services, memberId: string) =>
+  toMember(await memberDocument(services, memberId).get());
+
+/** Finds a member as the back office names them: by e-mail address or IPI. */
+export async function findMember(services: Services, key: string): Promise<Member> {
+  const field = key.includes('@') ? 'email' : 'ipiNumber';
+  const [snapshot] = (await memberCollection(services).where(field, '==', key).limit(1).get()).docs;
+  if (!snapshot) throw new Refusal('not_found', `No member is known as ${key}.`);
+  return toMember(snapshot);
+}

@@ -1,0 +1,85 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
+import pMap from 'p-map';
+import { LIMITS } from '@domain/limits';
+import { Refusal } from '@domain/refusal';
+import type { Backend } from '../backend';
+import { memberDocument, toMember, type Member, type RepertoireHead } from '../members/member';
+import { recordOf, stored } from '../storage/documents';
+import { rowCollection, type RepertoireRow, type SongFacts } from './row';
+import { refreshSnapshot } from './snapshot';
+
+const SNAPSHOTS_AT_ONCE = 8;
+
+/** Some of a member's rows, read in a transaction. */
+export interface OpenRows {
+  member: Member;
+  get: (songId: string) => RepertoireRow | undefined;
+  /** Adds or changes a row that was opened. A new row is listed and has no tags unless `fields` says so. */
+  put: (songId: string, fields: SongFacts & Partial<Pick<RepertoireRow, 'listed' | 'tags'>>) => void;
+}
+
+/** Reads the member and these rows. Like any read, it must come before the transaction's writes. */
+export type RowOpener = (memberId: string, songIds: readonly string[]) => Promise<OpenRows>;
+
+export function requireRoomForSongs(listed: number) {
+  if (listed > LIMITS.songsPerMember) {
+    throw new Refusal('too_large', `A member can have at most ${LIMITS.songsPerMember} songs.`);
+  }
+}
+
+function rowOpener(
+  backend: Backend,
+  transaction: Transaction,
+  heads: Map<string, RepertoireHead>,
+): RowOpener {
+  return async (memberId, songIds) => {
+    const collection = rowCollection(backend, memberId);
+    const references = songIds.map((songId) => collection.doc(songId));
+    const [memberSnapshot, ...snapshots] = await transaction.getAll(
+      memberDocument(backend, memberId),
+      ...references,
+    );
+    const member = toMember(memberSnapshot!);
+    const rows = new Map(
+      snapshots
+        .filter(({ exists }) => exists)
+        .map((snapshot) => [snapshot.id, recordOf<RepertoireRow>(snapshot)]),
+    );
+
+    const put: OpenRows['put'] = (songId, fields) => {
+      const head = heads.get(memberId) ?? { ...member.repertoire, revision: member.repertoire.revision + 1 };
+      const before = rows.get(songId);
+      const number = before?.number ?? head.rows++;
+      const row = { listed: true, tags: [], ...before, ...fields, songId, number, revision: head.revision };
+      head.listed += Number(row.listed) - Number(before?.listed ?? false);
+      requireRoomForSongs(head.listed);
+      heads.set(memberId, head);
+      rows.set(songId, row);
+      transaction.set(collection.doc(songId), stored(row));
+    };
+    return { member, get: (songId) => rows.get(songId), put };
+  };
+}
+
+/** Runs a transaction that may change members' rows. It is the only way that a row is written. */
+export async function changeRepertoires<Outcome>(
+  backend: Backend,
+  change: (transaction: Transaction, openRows: RowOpener) => Promise<Outcome>,
+  /** Set where another change follows at once, which will pack the snapshot for both. */
+  { moreFollows = false } = {},
+): Promise<Outcome> {
+  const heads = new Map<string, RepertoireHead>();
+  const outcome = await backend.db.runTransaction(async (transaction) => {
+    heads.clear();
+    const result = await change(transaction, rowOpener(backend, transaction, heads));
+    for (const [memberId, repertoire] of heads)
+      transaction.update(memberDocument(backend, memberId), { repertoire });
+    return result;
+  });
+  if (moreFollows) return outcome;
+  // Readers add the rows changed since the last snapshot, so a failure here costs speed and nothing else.
+  const refresh = (memberId: string) => refreshSnapshot(backend, memberId).catch(warn);
+  await pMap(heads.keys(), refresh, { concurrency: SNAPSHOTS_AT_ONCE });
+  return outcome;
+}

@@ -1,0 +1,64 @@
+import { ALL_TIME, yearOf, yearPeriod, type Period } from '@domain/calendar';
+import type { Ranking, ReportFilter, ReportHead } from '@domain/calls/reports';
+import { periodStamps, toPlayedAt } from '@domain/playTime';
+import type { Medium } from '@domain/usage';
+import { today } from '../backend';
+import type { MemberContext } from '../http/callers';
+import { inCurrency, reportedSpan, tallyUsages } from '../ledger/query';
+import { readSongLabels } from '../repertoire/snapshot';
+import { toLedgerQuery } from '../usages/filter';
+import { moversBetween, yearEarlier } from './comparison';
+import { chooseCurrency } from './currency';
+import { ranked, scaleFor } from './ranking';
+import { standingsOf, type Standing } from './standings';
+
+const TOP = 10;
+
+/** Without dates, a report is of the latest year that has any usages. */
+function choosePeriod({ from, to }: Partial<Period>, latest: string): Period {
+  return from || to ? { from: from ?? ALL_TIME.from, to: to ?? ALL_TIME.to } : yearPeriod(yearOf(latest));
+}
+
+/** What the broadcast and the online report have in common. */
+export async function openReport(context: MemberContext, medium: Medium, filter: ReportFilter) {
+  const [anyTime, labels] = await Promise.all([
+    toLedgerQuery(context, { medium, tag: filter.tag, party: filter.party }),
+    readSongLabels(context, context.member),
+  ]);
+  const span = reportedSpan(anyTime);
+  const reported = span && { from: toPlayedAt(span.first), to: toPlayedAt(span.last) };
+  const period = choosePeriod(filter, reported?.to ?? today(context));
+  const anyCurrency = { ...anyTime, range: periodStamps(period) };
+  const { currency, currencies } = await chooseCurrency(context, anyCurrency, filter.currency);
+
+  const query = inCurrency(anyCurrency, currency);
+  const earlier = yearEarlier(query, period, today(context));
+  const [tally, earlierTally] = await Promise.all([
+    tallyUsages(context, query),
+    tallyUsages(context, earlier.query),
+  ]);
+
+  const scale = scaleFor(medium, currency);
+  const standings = standingsOf(tally, labels, query.ledger.spellings);
+  const earlierStandings = standingsOf(earlierTally, labels, query.ledger.spellings);
+  const movers = (by: Ranking) => moversBetween(earlierStandings[by](), standings[by](), scale);
+  const [total, earlierTotal] = [tally.months.total(), earlierTally.months.total()];
+  const head: ReportHead = {
+    ...period,
+    currency,
+    currencies,
+    lines: total.lines,
+    reported,
+    commonTags: labels.commonTags,
+    comparison: {
+      ...earlier.scope,
+      count: earlierTotal.count,
+      amountCents: scale.cents(earlierTotal),
+      songs: movers('song'),
+      countries: movers('country'),
+      outlets: movers(medium === 'broadcast' ? 'channel' : 'dsp'),
+    },
+  };
+  const top = <About>(rows: Standing<About>[]) => ranked(rows, scale.measure, TOP);
+  return { head, query, tally, total, standings, scale, top };
+}

@@ -1,0 +1,106 @@
+import { isEqual, once, pick } from 'es-toolkit';
+import type { Answer, Received } from '@domain/calls/call';
+import type { publishStatement, withdrawStatement } from '@domain/calls/office/statements';
+import { LIMITS } from '@domain/limits';
+import { Refusal } from '@domain/refusal';
+import { today } from '../backend';
+import type { OfficeContext } from '../http/callers';
+import { changeLedger } from '../ledger/change';
+import { settleStatement } from '../ledger/content';
+import type { Ledger, StatementRecord } from '../ledger/ledger';
+import { writeVolume } from '../ledger/volume';
+import { queueMail } from '../mail/queue';
+import { findMember } from '../members/member';
+import { paymentHolding } from '../payments/payment';
+import { recordAudit } from '../upkeep/audit';
+import { statementPublishedLetter } from './letter';
+import { assembleLines } from './parts';
+import { describeStatement, statementUnder } from './published';
+
+type Publication = Received<typeof publishStatement>;
+
+const auditDetails = (statement: StatementRecord) =>
+  pick(statement, ['id', 'ref', 'lines', 'currency', 'totalCents']);
+
+function requireUnpaid({ payments }: Ledger, { id, ref }: StatementRecord) {
+  const payment = paymentHolding(payments, id);
+  if (!payment) return;
+  const remedy =
+    payment.state === 'scheduled' ? 'Cancel the payment first' : 'Correct it with a later statement';
+  throw new Refusal(
+    'conflict',
+    `Statement ${ref} is in payment ${payment.ref} (${payment.state}). ${remedy}.`,
+  );
+}
+
+/** Dates that were left to their defaults are no difference, so a repeat on a later day is still a repeat. */
+const isRepeat = (statement: StatementRecord, id: string, { issuedOn, period }: Publication) =>
+  statement.id === id &&
+  (!issuedOn || issuedOn === statement.issuedOn) &&
+  (!period || isEqual(period, { from: statement.periodStart, to: statement.periodEnd }));
+
+function requirePublishable(ledger: Ledger, id: string, input: Publication, previous?: StatementRecord) {
+  const twin = ledger.statements.find((statement) => statement.id === id && statement !== previous);
+  if (twin) throw new Refusal('conflict', `These lines are already published as statement ${twin.ref}.`);
+  if (previous && !input.replace) {
+    const difference = previous.id === id ? 'other dates' : 'different content';
+    throw new Refusal(
+      'conflict',
+      `Statement ${input.ref} exists with ${difference}. Use --replace to replace it.`,
+    );
+  }
+  if (previous) requireUnpaid(ledger, previous);
+  else if (ledger.statements.length >= LIMITS.statementsPerMember) {
+    throw new Refusal('too_large', `A member can have at most ${LIMITS.statementsPerMember} statements.`);
+  }
+}
+
+export async function publish(context: OfficeContext, input: Publication) {
+  const member = await findMember(context, input.member);
+  const sent = await assembleLines(context, member, input);
+  const { facts, span, lines } = settleStatement(member.id, input.currency, sent);
+  const { from: periodStart, to: periodEnd } = input.period ?? span;
+  const volume = once(() => writeVolume(context, member.id, input.currency, lines));
+
+  return changeLedger<Answer<typeof publishStatement>>(context, member.id, async (ledger) => {
+    const previous = ledger.statements.find(({ ref }) => ref === input.ref);
+    if (previous && isRepeat(previous, facts.id, input)) {
+      return { answer: { ...describeStatement(member, ledger, previous), outcome: 'unchanged' } };
+    }
+    requirePublishable(ledger, facts.id, input, previous);
+
+    const issuedOn = input.issuedOn ?? today(context);
+    const statement = { ...facts, ref: input.ref, issuedOn, periodStart, periodEnd, volume: await volume() };
+    return {
+      answer: {
+        ...describeStatement(member, ledger, statement),
+        outcome: previous ? 'replaced' : 'published',
+      },
+      entries: { statements: [...ledger.statements.filter((other) => other !== previous), statement] },
+      alongside(writer) {
+        const details = { ...auditDetails(statement), replaced: previous ? auditDetails(previous) : null };
+        recordAudit(context, writer, { action: 'statement publish', member, details });
+        const mailed = { ...statement, isCorrected: previous !== undefined };
+        queueMail(context, writer, { to: member, letter: statementPublishedLetter, facts: mailed });
+      },
+    };
+  });
+}
+
+export async function withdraw(context: OfficeContext, input: Received<typeof withdrawStatement>) {
+  const member = await findMember(context, input.member);
+  return changeLedger(context, member.id, (ledger) => {
+    const statement = statementUnder(member, ledger, input.ref);
+    requireUnpaid(ledger, statement);
+    return {
+      answer: describeStatement(member, ledger, statement),
+      entries: { statements: ledger.statements.filter((other) => other !== statement) },
+      alongside: (writer) =>
+        recordAudit(context, writer, {
+          action: 'statement withdraw',
+          member,
+          details: auditDetails(statement),
+        }),
+    };
+  });
+}

@@ -1,0 +1,20 @@
+import {
+  exportStatement,
+  listStatements,
+  publishStatement,
+  uploadStatementPart,
+  withdrawStatement,
+} from '@domain/calls/office/statements';
+import { route } from '../http/route';
+import { statementCsvPiece } from './export';
+import { storePart } from './parts';
+import { publish, withdraw } from './publish';
+import { publishedStatements } from './published';
+
+export const statementOfficeRoutes = [
+  route(uploadStatementPart, storePart),
+  route(publishStatement, publish),
+  route(withdrawStatement, withdraw),
+  route(listStatements, publishedStatements),
+  route(exportStatement, statementCsvPiece),
+];
