@@ -1,0 +1,3 @@
+import type { SampleSociety } from './society';
+
+export async function addSamplePayments(_society: SampleSociety) {}

@@ -1,0 +1,3 @@
+import type { SampleSociety } from './society';
+
+export async function addSampleRegistrations(_society: SampleSociety) {}

@@ -1,0 +1,4 @@
+import type { Command } from '@commander-js/extra-typings';
+import type { OfficeClient } from '../client';
+
+export function addClaimCommands(_program: Command, _office: OfficeClient) {}

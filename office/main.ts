@@ -1,0 +1,32 @@
+// The back office's production entry point. Its settings come from the environment.
+import { z } from 'zod';
+import { runOffice } from './cli';
+
+const settingsSchema = z.object({
+  SONGTALLY_PROJECT_ID: z.string().min(1),
+  SONGTALLY_API_KEY: z.string().min(1),
+  SONGTALLY_OFFICE_URL: z.url(),
+  SONGTALLY_OPERATOR_EMAIL: z.string().min(1),
+  SONGTALLY_OPERATOR_PASSWORD: z.string().min(1),
+});
+
+function setting(name: keyof z.infer<typeof settingsSchema>): string {
+  const { data } = settingsSchema.shape[name].safeParse(process.env[name]);
+  if (!data) throw new Error(`The setting ${name} is missing or wrong. See docs/deployment.md.`);
+  return data;
+}
+
+void runOffice({
+  officeUrl: () => setting('SONGTALLY_OFFICE_URL'),
+  async signIn() {
+    const { initializeApp } = await import('firebase/app');
+    const { getAuth, signInWithEmailAndPassword } = await import('firebase/auth');
+    const auth = getAuth(initializeApp({ apiKey: setting('SONGTALLY_API_KEY') }));
+    const [email, password] = [setting('SONGTALLY_OPERATOR_EMAIL'), setting('SONGTALLY_OPERATOR_PASSWORD')];
+    return (await signInWithEmailAndPassword(auth, email, password)).user;
+  },
+  async adminApp() {
+    const { initializeApp } = await import('firebase-admin/app');
+    return initializeApp({ projectId: setting('SONGTALLY_PROJECT_ID') });
+  },
+});

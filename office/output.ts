@@ -1,0 +1,22 @@
+import Table from 'cli-table3';
+
+type Cell = string | number | null;
+
+/** Prints a command's result: for a program with `--json`, otherwise for a person. */
+export function printResult({ json }: { json?: boolean }, result: unknown, readable: string) {
+  console.log(json ? JSON.stringify(result) : readable);
+}
+
+/** A table with a column for each heading. The headings in `figures` are aligned right. */
+export function tableOf<Row>(
+  rows: readonly Row[],
+  columns: Record<string, (row: Row) => Cell>,
+  figures: string[] = [],
+) {
+  if (rows.length === 0) return 'None.';
+  const head = Object.keys(columns);
+  const colAligns = head.map((heading) => (figures.includes(heading) ? 'right' : 'left'));
+  const table = new Table({ head, colAligns, style: { head: [], border: [], compact: true } });
+  for (const row of rows) table.push(Object.values(columns).map((cell) => cell(row)));
+  return table.toString();
+}
