@@ -4,11 +4,17 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { localAuth } from './backend/deployment';
 import { startEmulators } from './backend/emulators';
+import { PORTS } from './local';
 import { SAMPLE_MEMBERS, SAMPLE_OPERATOR, SAMPLE_PASSWORD } from './logins';
+import { INBOX_URL } from './mail/addresses';
+import { startMailCatcher } from './mail/catcher';
 import { loadSamples } from './samples/load';
 
 const { values, positionals } = parseArgs({
-  options: { samples: { type: 'boolean' } },
+  options: {
+    samples: { type: 'boolean' },
+    'password-page': { type: 'string', default: `http://localhost:${PORTS.app}/set-password` },
+  },
   allowPositionals: true,
 });
 const interruption = new AbortController();
@@ -38,11 +44,17 @@ async function run() {
   const stops: (() => Promise<void>)[] = [];
   try {
     console.log('Starting the local backend…');
+    const mail = await startMailCatcher(values['password-page']);
+    stops.push(mail.stop);
     stops.push(await startEmulators());
     await addSampleOperator();
     if (values.samples) {
       await loadSamples();
       printLogins();
+    }
+    if (values.samples || positionals.length === 0) {
+      mail.printFromNowOn();
+      console.log(`\nMail is caught at ${INBOX_URL}\n`);
     }
     console.log('Backend ready');
     await runCommand(positionals);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LOCALES } from '../locales';
 import { defineCall } from './call';
-import { nameSchema, noFields } from './fields';
+import { emailSchema, nameSchema, noFields } from './fields';
 
 export const memberRoleSchema = z.enum(['author', 'publisher']);
 
@@ -25,4 +25,12 @@ export const updateAccount = defineCall({
   path: '/me',
   input: z.strictObject({ displayName: nameSchema.optional(), locale: z.enum(LOCALES).optional() }),
   output: accountSchema,
+});
+
+/** Needs no token, and answers alike whether or not the address is a member's. */
+export const requestPasswordLink = defineCall({
+  method: 'POST',
+  path: '/password-resets',
+  input: z.object({ email: emailSchema }),
+  output: noFields,
 });

@@ -40,10 +40,15 @@ export const toMember = (snapshot: DocumentSnapshot): Member => ({
 export const readMember = async (services: Services, memberId: string) =>
   toMember(await memberDocument(services, memberId).get());
 
-/** Finds a member as the back office names them: by e-mail address or IPI. */
-export async function findMember(services: Services, key: string): Promise<Member> {
+/** Looks a member up as the back office names them: by e-mail address or IPI. */
+export async function memberKnownAs(services: Services, key: string): Promise<Member | undefined> {
   const field = key.includes('@') ? 'email' : 'ipiNumber';
   const [snapshot] = (await memberCollection(services).where(field, '==', key).limit(1).get()).docs;
-  if (!snapshot) throw new Refusal('not_found', `No member is known as ${key}.`);
-  return toMember(snapshot);
+  return snapshot && toMember(snapshot);
+}
+
+export async function findMember(services: Services, key: string): Promise<Member> {
+  const member = await memberKnownAs(services, key);
+  if (!member) throw new Refusal('not_found', `No member is known as ${key}.`);
+  return member;
 }

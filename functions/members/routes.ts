@@ -1,9 +1,12 @@
-import { getAccount, updateAccount } from '@domain/calls/account';
-import { addMember } from '@domain/calls/office/members';
+import { getAccount, requestPasswordLink, updateAccount } from '@domain/calls/account';
+import { addMember, listMembers, updateMember } from '@domain/calls/office/members';
 import type { MemberContext } from '../http/callers';
 import { route } from '../http/route';
+import { memberDirectory } from './directory';
 import { enrolMember } from './enrol';
 import { memberDocument } from './member';
+import { mailPasswordLink } from './passwordReset';
+import { reviseMember } from './revise';
 
 export const accountRoutes = [
   route(getAccount, ({ member }: MemberContext) => getAccount.output.parse(member)),
@@ -13,6 +16,10 @@ export const accountRoutes = [
   }),
 ];
 
-export const memberOfficeRoutes = [route(addMember, enrolMember)];
+export const memberOfficeRoutes = [
+  route(addMember, enrolMember),
+  route(listMembers, memberDirectory),
+  route(updateMember, reviseMember),
+];
 
-export const openRoutes = [];
+export const openRoutes = [route(requestPasswordLink, mailPasswordLink)];
