@@ -7,15 +7,19 @@ export const SONG_STATUSES = [
 ] as const;
 export type SongStatus = (typeof SONG_STATUSES)[number];
 
-const NEXT_STATUSES: Record<SongStatus, readonly SongStatus[]> = {
-  draft: ['pending_signatures'],
+export type SongMove =
+  'submitted' | 'completed' | 'declined' | 'withdrawn' | 'registered' | 'rejected' | 'edited';
+
+/** Everything that can happen to a song's status. */
+export const SONG_MOVES: Record<SongMove, { from: readonly SongStatus[]; to: SongStatus }> = {
+  submitted: { from: ['draft'], to: 'pending_signatures' },
+  completed: { from: ['pending_signatures'], to: 'under_review' },
   // A decline or a withdrawal leads back to draft, so that no song waits for ever.
-  pending_signatures: ['under_review', 'draft'],
-  under_review: ['registered', 'rejected'],
-  registered: [],
-  rejected: ['draft'],
+  declined: { from: ['pending_signatures'], to: 'draft' },
+  withdrawn: { from: ['pending_signatures'], to: 'draft' },
+  registered: { from: ['under_review'], to: 'registered' },
+  rejected: { from: ['under_review'], to: 'rejected' },
+  edited: { from: ['draft', 'rejected'], to: 'draft' },
 };
 
-export const songCanMove = (from: SongStatus, to: SongStatus) => NEXT_STATUSES[from].includes(to);
-
-export const isEditable = (status: SongStatus) => status === 'draft' || status === 'rejected';
+export const isEditable = (status: SongStatus) => SONG_MOVES.edited.from.includes(status);

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { differenceBy, uniqBy, xorBy } from 'es-toolkit';
 import { FIRST_YEAR } from './calendar';
 import { LIMITS } from './limits';
 import { characterCount, tidyText } from './text';
@@ -13,6 +13,10 @@ export interface Tag {
 
 export const TAGS_PER_SONG: Record<TagKind, number> = { album: 1, genre: 3, year: 1, custom: 20 };
 const CUSTOM_TAG_LENGTH = 30;
+
+/** The pick list. A genre may also be free text. */
+export const COMMON_GENRES =
+  'Pop|Rock|Hip-Hop|R&B|Electronic|Folk|Country|Jazz|Latin|Classical|Soundtrack'.split('|');
 
 export interface TagProblem {
   code: 'tooMany' | 'badLength' | 'badYear';
@@ -33,6 +37,23 @@ export function readTagLabel(label: string): Tag | null {
 /** Equal for two tidy tags that differ only in case. */
 export const tagKey = (tag: Tag) => tagLabel(tag).toLowerCase();
 
+export const tidyTag = ({ kind, value }: Tag): Tag => ({ kind, value: tidyText(value) });
+
+export const tagsOfKind = (tags: readonly Tag[], kind: TagKind) => tags.filter((tag) => tag.kind === kind);
+
+/** A song's tags with more. A new album or year takes the place of the old one. */
+export function withTags(own: readonly Tag[], added: readonly Tag[]): Tag[] {
+  const replacing = added.filter(({ kind }) => TAGS_PER_SONG[kind] === 1);
+  return [...differenceBy(own, replacing, ({ kind }) => kind), ...added];
+}
+
+/** Where a song's first tags change, a member's follow in each kind that they have left as it was. */
+export function followFirstTags(own: Tag[], before: readonly Tag[], after: readonly Tag[]): Tag[] {
+  if (xorBy(before, after, tagLabel).length === 0) return own;
+  const edited = xorBy(own, before, tagLabel);
+  return TAG_KINDS.flatMap((kind) => tagsOfKind(tagsOfKind(edited, kind).length > 0 ? own : after, kind));
+}
+
 function kindProblem(kind: TagKind, values: string[], thisYear: number): TagProblem | null {
   if (values.length > TAGS_PER_SONG[kind]) return { code: 'tooMany', kind, limit: TAGS_PER_SONG[kind] };
   if (kind === 'year') {
@@ -47,9 +68,8 @@ function kindProblem(kind: TagKind, values: string[], thisYear: number): TagProb
 
 /** Tidies a song's whole set of tags, drops duplicates, and lists each kind that breaks a limit. */
 export function reviewTags(typed: readonly Tag[], thisYear: number): { tags: Tag[]; problems: TagProblem[] } {
-  const tidy = typed.map(({ kind, value }) => ({ kind, value: tidyText(value) }));
-  const tags = uniqBy(tidy, tagKey);
-  const valuesOf = (kind: TagKind) => tags.filter((tag) => tag.kind === kind).map((tag) => tag.value);
+  const tags = uniqBy(typed.map(tidyTag), tagKey);
+  const valuesOf = (kind: TagKind) => tagsOfKind(tags, kind).map((tag) => tag.value);
   return { tags, problems: TAG_KINDS.flatMap((kind) => kindProblem(kind, valuesOf(kind), thisYear) ?? []) };
 }
 

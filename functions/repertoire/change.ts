@@ -1,3 +1,4 @@
+import { isEqual, pickBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import pMap from 'p-map';
@@ -48,15 +49,19 @@ function rowOpener(
     );
 
     const put: OpenRows['put'] = (songId, fields) => {
-      const head = heads.get(memberId) ?? { ...member.repertoire, revision: member.repertoire.revision + 1 };
       const before = rows.get(songId);
+      if (before && isEqual(before, { ...before, ...fields })) return;
+      const head = heads.get(memberId) ?? { ...member.repertoire, revision: member.repertoire.revision + 1 };
       const number = before?.number ?? head.rows++;
       const row = { listed: true, tags: [], ...before, ...fields, songId, number, revision: head.revision };
       head.listed += Number(row.listed) - Number(before?.listed ?? false);
       requireRoomForSongs(head.listed);
       heads.set(memberId, head);
       rows.set(songId, row);
-      transaction.set(collection.doc(songId), stored(row));
+      // Only what changed is sent, so that hundreds of rows with many parties still fit one commit.
+      const changed = pickBy(row, (value, field) => !isEqual(value, before?.[field]));
+      if (before) transaction.update(collection.doc(songId), changed);
+      else transaction.set(collection.doc(songId), stored(row));
     };
     return { member, get: (songId) => rows.get(songId), put };
   };

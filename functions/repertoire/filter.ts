@@ -16,14 +16,25 @@ export function songMatcher({ tag, party }: SongFilter) {
     (party.length === 0 || row.parties.some(({ id }) => party.includes(id)));
 }
 
+/** Each distinct item with how often it occurs, the most frequent first. */
+function countSongs<Item>(items: Item[], keyOf: (item: Item) => string, nameOf: (item: Item) => string) {
+  return Object.values(groupBy(items, keyOf))
+    .map((same) => ({ ...same[0]!, songs: same.length }))
+    .sort((a, b) => b.songs - a.songs || compareNames(nameOf(a), nameOf(b)));
+}
+
 /** The member's tags, those on most songs first. */
 export function tagsInUse(rows: readonly RepertoireRow[]) {
-  const counted = new Map<string, Tag & { songs: number }>();
-  for (const tag of rows.flatMap((row) => (row.listed ? row.tags : []))) {
-    const key = tagKey(tag);
-    const entry = counted.get(key) ?? { ...tag, songs: 0 };
-    entry.songs++;
-    counted.set(key, entry);
-  }
-  return [...counted.values()].sort((a, b) => b.songs - a.songs || compareNames(a.value, b.value));
+  const tags = rows.flatMap((row) => (row.listed ? row.tags : []));
+  return countSongs(tags, tagKey, ({ value }) => value);
+}
+
+/** The writers and publishers of the member's songs, those on most songs first. */
+export function partiesInUse(rows: readonly RepertoireRow[]) {
+  const parties = rows.flatMap((row) => (row.listed ? row.parties : []));
+  return countSongs(
+    parties,
+    ({ id }) => id,
+    ({ name }) => name,
+  ).map(({ id, name, songs }) => ({ id, name, songs }));
 }

@@ -1,18 +1,15 @@
-import type { SongStatus } from '@domain/songStatus';
+import type { Party } from '@domain/calls/parties';
+import type { Song } from '@domain/calls/songs';
 import type { Tag } from '@domain/tags';
 import type { Services } from '../backend';
 import { memberDocument } from '../members/member';
 
 /** What a row repeats of its song, so that lists, filters and reports need not read songs. */
-export interface SongFacts {
-  title: string;
-  altTitle: string | null;
-  workCode: string;
-  iswc: string | null;
+export interface SongFacts extends Omit<Song, 'id'> {
   isrcs: string[];
-  durationSec: number | null;
-  status: SongStatus;
-  parties: { id: string; name: string }[];
+  parties: Omit<Party, 'lastUsedAt'>[];
+  /** When its owner last entered it in the app. Null for an imported work. */
+  enteredAt: string | null;
 }
 
 /** One member's side of one song. */

@@ -1,37 +1,63 @@
-import { pick } from 'es-toolkit';
 import type { Received } from '@domain/calls/call';
-import { WORKS_PER_REQUEST, type importWorks, type listWorks } from '@domain/calls/office/catalogue';
+import type { importWorks } from '@domain/calls/office/catalogue';
 import type { OfficeContext } from '../http/callers';
-import { pageFrom } from '../http/cursor';
 import { findMember } from '../members/member';
-import { changeRepertoires } from '../repertoire/change';
-import { readRepertoire } from '../repertoire/snapshot';
-import { digestOf } from '../storage/digest';
+import { requireRoomForSongs } from '../repertoire/change';
+import { refreshSnapshot } from '../repertoire/snapshot';
+import { intoCommits } from '../storage/commits';
+import { recordAudit } from '../upkeep/audit';
+import { changeSongs } from './change';
+import { matchWorks, requireOwnIdentifiers } from './identities';
+import { workImporter } from './importedSong';
+import { holdersOf, readSong, type SongRecord } from './song';
 
-export async function importCatalogue(context: OfficeContext, input: Received<typeof importWorks>) {
-  const member = await findMember(context, input.member);
-  const works = new Map(input.works.map((work) => [digestOf(member.id, work.workCode), work]));
-  return changeRepertoires(context, async (_transaction, openRows) => {
-    const rows = await openRows(member.id, [...works.keys()]);
-    const updated = [...works.keys()].filter(rows.get).length;
-    for (const [songId, work] of input.dryRun ? [] : works) {
-      rows.put(songId, {
-        ...pick(work, ['title', 'workCode', 'isrcs', 'tags']),
-        altTitle: work.altTitle ?? null,
-        iswc: work.iswc ?? null,
-        durationSec: work.durationSec ?? null,
-        status: 'registered',
-        parties: work.shares.map(({ name }) => ({ id: digestOf(member.id, name), name })),
-      });
-    }
-    return { added: works.size - updated, updated, unchanged: 0 };
-  });
+/** A song is written once, and less than that again for each member who has it. */
+const bytesWritten = (song: SongRecord) =>
+  Buffer.byteLength(JSON.stringify(song)) * (1 + holdersOf(song).length);
+
+function countOf(changes: readonly { before: SongRecord | null }[]) {
+  const updated = changes.filter(({ before }) => before).length;
+  return { added: changes.length - updated, updated };
 }
 
-export async function workIdentities(context: OfficeContext, { member, cursor }: Received<typeof listWorks>) {
-  const rows = await readRepertoire(context, await findMember(context, member));
-  const works = rows
-    .filter(({ listed }) => listed)
-    .map((row) => ({ id: row.songId, ...pick(row, ['title', 'altTitle', 'workCode', 'iswc', 'isrcs']) }));
-  return pageFrom(works, ({ id }) => id, cursor, WORKS_PER_REQUEST);
+/** Checks every work before it writes any. If it is stopped between commits, a repeat writes the rest. */
+export async function importCatalogue(context: OfficeContext, input: Received<typeof importWorks>) {
+  const member = await findMember(context, input.member);
+  const [works, importWork] = await Promise.all([
+    matchWorks(context, member, input.works),
+    workImporter(context, member, input.works),
+  ]);
+  const planned = [...works].map(async ([id, work]) => {
+    const before = await readSong(context, id);
+    return { id, work, before, after: importWork(id, work, before) };
+  });
+  const changes = (await Promise.all(planned)).filter(({ before, after }) => before !== after);
+  const outcome = { ...countOf(changes), unchanged: works.size - changes.length };
+  requireRoomForSongs(member.repertoire.listed + outcome.added);
+  await requireOwnIdentifiers(
+    context,
+    changes.map(({ after }) => after),
+  );
+  if (input.dryRun) return outcome;
+
+  for (const commit of intoCommits(changes, ({ after }) => bytesWritten(after))) {
+    const details = {
+      ...countOf(commit),
+      firstWork: commit[0]!.work.workCode,
+      lastWork: commit.at(-1)!.work.workCode,
+    };
+    await changeSongs(
+      context,
+      commit.map(({ id }) => id),
+      (standing) => ({
+        songs: commit.map(({ id, work }, index) => importWork(id, work, standing[index] ?? null)),
+        alongside: [
+          (writer) => recordAudit(context, writer, { action: 'catalogue import', member, details }),
+        ],
+      }),
+      { moreFollows: true },
+    );
+  }
+  await refreshSnapshot(context, member.id);
+  return outcome;
 }
