@@ -1,4 +1,5 @@
-import { Command } from '@commander-js/extra-typings';
+import { Command, CommanderError } from '@commander-js/extra-typings';
+import { Refusal } from '@domain/refusal';
 import { createOfficeClient, OfficeError, type Deployment } from './client';
 import { addCatalogueCommands } from './commands/catalogue';
 import { addCertificationCommands } from './commands/certification';
@@ -10,8 +11,23 @@ import { addSongCommands } from './commands/song';
 import { addStatementCommands } from './commands/statement';
 import { addUpkeepCommands } from './commands/upkeep';
 
+function failureOf(error: Error) {
+  const { message } = error;
+  if (error instanceof OfficeError) return { code: error.code, message, ...error.details };
+  if (error instanceof Refusal) return { code: error.code, message };
+  return { code: error instanceof CommanderError ? 'invalid' : 'failed', message };
+}
+
+function reportFailure(error: Error) {
+  // Commander prints its own errors, and ends `--help` with one too.
+  if (!(error instanceof CommanderError)) console.error(error.message);
+  else if (error.exitCode === 0) return;
+  if (process.argv.includes('--json')) console.log(JSON.stringify(failureOf(error)));
+  process.exitCode = 1;
+}
+
 export async function runOffice(deployment: Deployment) {
-  const program = new Command('office').description("Songtally's back office.");
+  const program = new Command('office').description("Songtally's back office.").exitOverride();
   const office = createOfficeClient(deployment);
   addMemberCommands(program, office);
   addCatalogueCommands(program, office);
@@ -26,10 +42,6 @@ export async function runOffice(deployment: Deployment) {
   try {
     await program.parseAsync();
   } catch (error) {
-    const { message } = error as Error;
-    const code = error instanceof OfficeError ? error.code : 'failed';
-    if (process.argv.includes('--json')) console.log(JSON.stringify({ code, message }));
-    console.error(message);
-    process.exitCode = 1;
+    reportFailure(error as Error);
   }
 }

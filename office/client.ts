@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import type { App } from 'firebase-admin/app';
+import type { z } from 'zod';
 import {
   errorAnswerSchema,
   toRequest,
@@ -8,6 +9,11 @@ import {
   type FileCall,
   type Sent,
 } from '@domain/calls/call';
+
+const RETRIES = 3;
+const PASSING_FAILURES = ['unreachable', 'internal', 'too_often'];
+
+type PagedCall = Call<z.ZodType, z.ZodType<{ items: unknown[]; nextCursor: string | null }>>;
 
 /** How to reach one deployment. An entry point hands it in. */
 export interface Deployment {
@@ -21,6 +27,8 @@ export class OfficeError extends Error {
   constructor(
     readonly code: string,
     message: string,
+    /** More for a program to read, beside the code and message. */
+    readonly details: object = {},
   ) {
     super(message);
   }
@@ -32,7 +40,12 @@ export function createOfficeClient({ officeUrl, signIn }: Deployment) {
   async function request<C extends Call>(call: C, input: Sent<C>) {
     const { path, headers, ...init } = toRequest(call, input);
     const authorization = `Bearer ${await (await operator()).getIdToken()}`;
-    const response = await fetch(officeUrl() + path, { ...init, headers: { ...headers, authorization } });
+    const response = await fetch(officeUrl() + path, {
+      ...init,
+      headers: { ...headers, authorization },
+    }).catch(() => {
+      throw new OfficeError('unreachable', `No answer came from ${officeUrl()}.`);
+    });
     if (response.ok) return response;
     const { data } = errorAnswerSchema.safeParse(await response.json().catch(() => null));
     throw new OfficeError(
@@ -41,9 +54,34 @@ export function createOfficeClient({ officeUrl, signIn }: Deployment) {
     );
   }
 
+  const send = async <C extends Call>(call: C, input: Sent<C>) =>
+    (await (await request(call, input)).json()) as Answer<C>;
+
+  /** For a call that is safe to repeat: rides out a dropped connection or a busy server. */
+  async function sendPatiently<C extends Call>(call: C, input: Sent<C>) {
+    const { default: retry } = await import('p-retry');
+    return retry(() => send(call, input), {
+      retries: RETRIES,
+      shouldRetry: ({ error }) => error instanceof OfficeError && PASSING_FAILURES.includes(error.code),
+    });
+  }
+
+  /** Follows a list to its end, or until it has `most` items. */
+  async function list<C extends PagedCall>(call: C, input: Sent<C>, most = Infinity) {
+    const items: unknown[] = [];
+    let cursor: string | null = null;
+    do {
+      const page: Answer<PagedCall> = await sendPatiently<PagedCall>(call, { ...(input as object), cursor });
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor && items.length < most);
+    return items.slice(0, most) as Answer<C>['items'];
+  }
+
   return {
-    send: async <C extends Call>(call: C, input: Sent<C>) =>
-      (await (await request(call, input)).json()) as Answer<C>,
+    send,
+    sendPatiently,
+    list,
     download: async <C extends FileCall>(call: C, input: Sent<C>) =>
       Buffer.from(await (await request(call, input)).arrayBuffer()),
   };

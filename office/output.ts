@@ -1,4 +1,5 @@
 import Table from 'cli-table3';
+import { centsToDecimal } from '@domain/money';
 
 type Cell = string | number | null;
 
@@ -20,3 +21,11 @@ export function tableOf<Row>(
   for (const row of rows) table.push(Object.values(columns).map((cell) => cell(row)));
   return table.toString();
 }
+
+/** `1 line`, `37,647 lines`. */
+export const counted = (count: number, noun: string) =>
+  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
+/** `1204.13 EUR`. */
+export const moneyText = (cents: number, currency: string) =>
+  `${centsToDecimal(cents, currency)} ${currency}`;

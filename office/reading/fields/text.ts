@@ -1,0 +1,28 @@
+import { memberKeySchema } from '@domain/calls/fields';
+import { LIMITS } from '@domain/limits';
+import { characterCount, foldText } from '@domain/text';
+import { plainField, Unreadable, type Field } from '../field';
+
+/** What two spellings of a heading or keyword have in common: its letters and digits. */
+export const wordKey = (text: string) => foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
+
+export function textField(maxLength: number = LIMITS.nameLength): Field<string> {
+  const tooLong = new Unreadable(`longer than ${maxLength} characters`);
+  return { readerFor: () => (cell) => (characterCount(String(cell)) > maxLength ? tooLong : String(cell)) };
+}
+
+/** One of a few keywords, each with the other words that files have for it. */
+export function keywordField<Keyword extends string>(name: string, synonyms: Record<Keyword, string[]>) {
+  const keywords = Object.keys(synonyms) as Keyword[];
+  return plainField(
+    (text) =>
+      keywords.find((keyword) => [keyword, ...synonyms[keyword]].map(wordKey).includes(wordKey(text))),
+    `one of ${keywords.join(', ')}. Translate it with --alias ${name}:FROM=TO`,
+  );
+}
+
+/** A member's e-mail address or IPI, in its stored form. */
+export const memberField = plainField(
+  (text) => memberKeySchema.safeParse(text).data,
+  'an e-mail address or a valid IPI',
+);

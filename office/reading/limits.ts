@@ -1,0 +1,10 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const FILE_LIMITS = {
+  bytes: 1024 * MEGABYTE,
+  /** A workbook is held in memory whole, so what counts is its size when unpacked. */
+  workbookBytes: 200 * MEGABYTE,
+  lines: 5_000_000,
+  cellLength: 10_000,
+  rowsAboveHeader: 100,
+} as const;
