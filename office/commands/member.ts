@@ -55,13 +55,7 @@ export function addMemberCommands(program: Command, office: OfficeClient) {
 
   addCommand(group, 'list', { summary: 'List every member.', example: 'member list' }).action(
     async (options) => {
-      const members: MemberEntry[] = [];
-      let cursor: string | undefined;
-      do {
-        const page = await office.send(listMembers, { cursor });
-        members.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor);
+      const members = await office.list(listMembers, {});
       printResult(options, members, tableOfMembers(members));
     },
   );

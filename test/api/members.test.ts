@@ -154,13 +154,7 @@ test('a member can change only their display name and language', async () => {
 
 test('the list gives every member once, in order, across pages', async () => {
   const added = await Promise.all(range(51).map(() => add()));
-  const emails = [];
-  let cursor;
-  do {
-    const page = await office.send(listMembers, { cursor });
-    emails.push(...page.items.map(({ email }) => email));
-    cursor = page.nextCursor;
-  } while (cursor);
+  const emails = (await office.list(listMembers, {})).map(({ email }) => email);
   expect(emails).toEqual([...new Set(emails)].sort());
   expect(emails).toEqual(expect.arrayContaining(added.map(({ email }) => email)));
 });

@@ -7,14 +7,8 @@ import { http, newMember, office } from '../support/society';
 const officeStatusFor = async (token) => (await http('GET', `${OFFICE_URL}/members`, token)).status;
 
 async function actionsOn(email) {
-  const records = [];
-  let cursor;
-  do {
-    const page = await office.send(listAudit, { cursor });
-    records.push(...page.items.filter(({ details }) => details.email === email));
-    cursor = page.nextCursor;
-  } while (cursor && records.at(-1)?.action !== 'operator grant');
-  return records.map(({ action }) => action);
+  const records = await office.list(listAudit, {});
+  return records.filter(({ details }) => details.email === email).map(({ action }) => action);
 }
 
 test('a member is added, updated, disabled, listed and enabled', async () => {
