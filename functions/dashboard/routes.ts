@@ -1,4 +1,38 @@
+import { getDashboard, type Dashboard } from '@domain/calls/dashboard';
+import { today } from '../backend';
+import { waitingDocumentCount } from '../documents/waiting';
 import type { MemberContext } from '../http/callers';
-import type { Route } from '../http/route';
+import { remembered } from '../http/remembered';
+import { route } from '../http/route';
+import { balanceOf } from '../payments/balance';
+import { toLedgerQuery } from '../usages/filter';
+import { pageOfUsages } from '../usages/list';
+import { topSongsOf } from './topSongs';
 
-export const dashboardRoutes: Route<MemberContext>[] = [];
+const LATEST_USAGES = 3;
+
+type Figures = Omit<Dashboard, 'waitingDocumentCount'>;
+
+async function workOutFigures(context: MemberContext): Promise<Figures> {
+  const everything = await toLedgerQuery(context, {});
+  const [topSongs, latest] = await Promise.all([
+    topSongsOf(context, everything),
+    pageOfUsages(context, everything, LATEST_USAGES),
+  ]);
+  const { next, ...balance } = balanceOf(everything.ledger, today(context));
+  const songCount = context.member.repertoire.listed;
+  return { nextPayment: next, ...balance, ...topSongs, latestUsages: latest.items, songCount };
+}
+
+const rememberedFigures = remembered({ call: getDashboard, handle: workOutFigures }).handle;
+
+/** Documents change without the ledger or the repertoire, so they are counted afresh each time. */
+async function dashboard(context: MemberContext): Promise<Dashboard> {
+  const [figures, waiting] = await Promise.all([
+    rememberedFigures(context, null as never) as Promise<Figures>,
+    waitingDocumentCount(context, context.member.id),
+  ]);
+  return { ...figures, waitingDocumentCount: waiting };
+}
+
+export const dashboardRoutes = [route(getDashboard, dashboard)];

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { defineCall } from './call';
+import { moneySchema, noFields } from './fields';
+import { balanceSchema, paymentSchema } from './payments';
+import { usageSchema } from './usages';
+
+const dashboardSchema = balanceSchema.extend({
+  nextPayment: paymentSchema.nullable(),
+  /** The three that earned most in each currency, the currency with most usages first. */
+  topSongs: z.array(moneySchema.extend({ songId: z.string(), title: z.string() })),
+  /** The twelve months up to the latest usage. */
+  topSongsPeriod: z.object({ from: z.string(), to: z.string() }).nullable(),
+  latestUsages: z.array(usageSchema),
+  songCount: z.int(),
+  waitingDocumentCount: z.int(),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
+
+export const getDashboard = defineCall({
+  method: 'GET',
+  path: '/dashboard',
+  input: noFields,
+  output: dashboardSchema,
+});

@@ -1,0 +1,34 @@
+import { pick } from 'es-toolkit';
+import type { Received } from '@domain/calls/call';
+import type { listMemberPayments, MemberPayment } from '@domain/calls/office/payments';
+import { grossOf } from '@domain/payments';
+import { today, type Backend } from '../backend';
+import { pageOfLedgers } from '../ledger/references';
+import type { Member } from '../members/member';
+import { describePayment, type PaymentRecord } from './payment';
+
+// Payments as the back office sees them.
+
+/** What an operator decides about a payment, and the amount that follows from it. */
+export const termsOf = (payment: PaymentRecord) => ({
+  ...pick(payment, ['ref', 'dueDate', 'currency', 'amountCents', 'adjustments']),
+  statementRefs: payment.statements.map(({ ref }) => ref),
+});
+
+export const registerEntry = (backend: Backend, member: Member, payment: PaymentRecord): MemberPayment => ({
+  ...describePayment(payment, today(backend)),
+  ...termsOf(payment),
+  member: member.email,
+  movedOn: payment.movedOn,
+  grossCents: grossOf(payment),
+});
+
+export async function paymentRegister(backend: Backend, input: Received<typeof listMemberPayments>) {
+  const { ledgers, nextCursor } = await pageOfLedgers(backend, 'payments', input);
+  const items = ledgers.flatMap(({ member, ledger }) =>
+    ledger.payments
+      .filter(({ ref }) => input.ref === undefined || ref === input.ref)
+      .map((payment) => registerEntry(backend, member, payment)),
+  );
+  return { items, nextCursor };
+}
