@@ -1,9 +1,12 @@
 import type { Faker } from '@faker-js/faker';
-import { range } from 'es-toolkit';
+import { groupBy, range } from 'es-toolkit';
 import { monthOf, quarterOf, quarterPeriod, shiftMonth, shiftQuarter } from '@domain/calendar';
 import type { PublishedStatement } from '@domain/calls/office/statements';
-import { publishGenerated } from '../backend/publishing';
+import { publishGenerated, type GeneratedLine } from '../backend/publishing';
+import { SAMPLE_MEMBERS } from '../logins';
 import { monthOfUsages, type Audience } from './usages';
+
+export const ONLINE_SUFFIX = '-ONLINE';
 
 const QUARTERS = 12;
 const GROWTH_A_QUARTER = 1.045;
@@ -19,6 +22,11 @@ interface History {
 
 /** Publishes three years of quarterly statements, oldest first, each issued on the day after its quarter. */
 export async function publishHistory(faker: Faker, { member, currency, audience, today }: History) {
+  function suffixOf({ source }: GeneratedLine) {
+    if (audience.country) return `-${audience.country}`;
+    // The songwriter's streams have statements of their own, so that money arrives in more months.
+    return member === SAMPLE_MEMBERS.writer.email && source.channelType === 'stream' ? ONLINE_SUFFIX : '';
+  }
   const statements: PublishedStatement[] = [];
   for (const quartersAgo of range(QUARTERS, 0, -1)) {
     const quarter = shiftQuarter(quarterOf(today), -quartersAgo);
@@ -28,9 +36,10 @@ export async function publishHistory(faker: Faker, { member, currency, audience,
       const popularity = SEASONS[Number(month.slice(5)) - 1]! / GROWTH_A_QUARTER ** quartersAgo;
       return monthOfUsages(faker, audience, month, popularity);
     });
-    const ref = audience.country ? `${quarter}-${audience.country}` : quarter;
     const issuedOn = quarterPeriod(shiftQuarter(quarter, 1)).from;
-    statements.push(await publishGenerated({ member, ref, currency, period, issuedOn }, lines));
+    for (const [ref, own] of Object.entries(groupBy(lines, (line) => quarter + suffixOf(line)))) {
+      statements.push(await publishGenerated({ member, ref, currency, period, issuedOn }, own));
+    }
   }
   return statements;
 }
