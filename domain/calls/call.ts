@@ -29,6 +29,9 @@ export const fileAnswerSchema = z.object({
 export type FileAnswer = z.infer<typeof fileAnswerSchema>;
 export type FileCall = Call<z.ZodType, typeof fileAnswerSchema>;
 
+/** A file's name, percent-encoded, for clients that would otherwise have to parse Content-Disposition. */
+export const FILE_NAME_HEADER = 'x-file-name';
+
 export const errorAnswerSchema = z.object({ code: z.string(), message: z.string() });
 
 export const hasBody = ({ method }: Call) => method !== 'GET' && method !== 'DELETE';

@@ -34,11 +34,13 @@ async function verifyToken({ auth }: Backend, authorization = '') {
 }
 
 export async function identifyMember(backend: Backend, authorization?: string): Promise<MemberContext> {
-  const { uid } = await verifyToken(backend, authorization);
+  const { uid, email } = await verifyToken(backend, authorization);
   const snapshot = await memberDocument(backend, uid).get();
   if (!snapshot.exists) throw new Refusal('not_a_member', 'This account is not a member of the society.');
   const member = toMember(snapshot);
   if (member.disabled) throw new Refusal('unauthenticated', 'This account is disabled.');
+  // Firebase revokes tokens by the whole second, so one from the very second of a change would pass.
+  if (email !== member.email) throw new Refusal('unauthenticated', "This account's address has changed.");
   return { ...backend, member };
 }
 

@@ -2,7 +2,7 @@ import { parse as parseQuery } from 'node:querystring';
 import compression from 'compression';
 import express, { type ErrorRequestHandler, type Request, type Response } from 'express';
 import { error as logError } from 'firebase-functions/logger';
-import { fileAnswerSchema, hasBody, type Call, type FileAnswer } from '@domain/calls/call';
+import { FILE_NAME_HEADER, fileAnswerSchema, hasBody, type Call, type FileAnswer } from '@domain/calls/call';
 import { notFound, Refusal, REFUSAL_STATUS } from '@domain/refusal';
 import type { Backend } from '../backend';
 import type { Route } from './route';
@@ -42,6 +42,10 @@ function readInput(call: Call, request: Request & { rawBody?: Buffer }, requestB
 function sendAnswer(call: Call, response: Response, answer: unknown) {
   if (call.output !== fileAnswerSchema) return response.json(answer);
   const { fileName, contentType, bytes } = answer as FileAnswer;
+  response.set({
+    [FILE_NAME_HEADER]: encodeURIComponent(fileName),
+    'access-control-expose-headers': FILE_NAME_HEADER,
+  });
   return response.attachment(fileName).type(contentType).send(bytes);
 }
 

@@ -70,12 +70,16 @@ export async function publish(context: OfficeContext, input: Publication) {
     requirePublishable(ledger, facts.id, input, previous);
 
     const issuedOn = input.issuedOn ?? today(context);
-    const statement = { ...facts, ref: input.ref, issuedOn, periodStart, periodEnd, volume: await volume() };
+    const head = { ...facts, ref: input.ref, issuedOn, periodStart, periodEnd };
+    const answer = {
+      ...describeStatement(member, ledger, head),
+      outcome: previous ? 'replaced' : 'published',
+    } as const;
+    if (input.dryRun) return { answer };
+
+    const statement = { ...head, volume: await volume() };
     return {
-      answer: {
-        ...describeStatement(member, ledger, statement),
-        outcome: previous ? 'replaced' : 'published',
-      },
+      answer,
       entries: { statements: [...ledger.statements.filter((other) => other !== previous), statement] },
       alongside(writer) {
         const details = { ...auditDetails(statement), replaced: previous ? auditDetails(previous) : null };

@@ -8,7 +8,11 @@ import { pageOfLedgers } from '../ledger/references';
 import type { Member } from '../members/member';
 import { paymentHolding } from '../payments/payment';
 
-export const describeStatement = (member: Member, ledger: Ledger, statement: StatementRecord) =>
+export const describeStatement = (
+  member: Member,
+  ledger: Ledger,
+  statement: Omit<StatementRecord, 'volume'>,
+) =>
   ({
     ...pick(statement, [
       'id',

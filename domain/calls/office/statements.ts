@@ -87,6 +87,8 @@ export const publishStatement = defineCall({
     period: z.object({ from: dateSchema, to: dateSchema }).check(periodInOrder).optional(),
     issuedOn: dateSchema.optional(),
     replace: z.boolean().default(false),
+    /** Answers as it would, and changes nothing. */
+    dryRun: z.boolean().default(false),
     /** The parts that were sent ahead. */
     partIds: z.array(idSchema).max(1000).default([]),
     /** The remaining lines: all of them, for a small statement. */
