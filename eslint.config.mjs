@@ -38,7 +38,7 @@ const importDirections = [
 ];
 
 export default defineConfig(
-  globalIgnores(['.local', '**/.expo', 'functions/lib', 'ios', 'android', '**/expo-env.d.ts']),
+  globalIgnores(['.local', '**/.expo', '**/dist', 'functions/lib', 'ios', 'android', '**/expo-env.d.ts']),
   js.configs.recommended,
   typescript.configs.recommendedTypeChecked,
   {

@@ -1,0 +1,12 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar, TABS } from '@/components/shell/TabBar';
+
+export default function TabLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(tabs) => <TabBar {...tabs} />}>
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,5 @@
+import { DashboardScreen } from '@/screens/dashboard';
+
+export default function DashboardRoute() {
+  return <DashboardScreen />;
+}

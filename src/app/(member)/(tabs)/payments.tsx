@@ -1,0 +1,5 @@
+import { PaymentsScreen } from '@/screens/payments';
+
+export default function PaymentsRoute() {
+  return <PaymentsScreen />;
+}

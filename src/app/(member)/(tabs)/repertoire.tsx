@@ -1,0 +1,5 @@
+import { RepertoireScreen } from '@/screens/repertoire';
+
+export default function RepertoireRoute() {
+  return <RepertoireScreen />;
+}

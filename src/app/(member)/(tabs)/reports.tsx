@@ -1,0 +1,5 @@
+import { ReportsScreen } from '@/screens/reports';
+
+export default function ReportsRoute() {
+  return <ReportsScreen />;
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { PILL_RADIUS, type Tone } from '@/constants/look';
+import { usePalette } from '@/hooks/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+/** A state in a word and an icon, so that colour is never its only sign. */
+export function Badge({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }) {
+  return (
+    <View style={styles.line}>
+      <View style={[styles.badge, { backgroundColor: usePalette().well }]}>
+        <Icon name={icon} size={13} tone={tone} />
+        <Words variant="caption" tone={tone} tabular style={styles.label}>
+          {label}
+        </Words>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', maxWidth: '100%' },
+  badge: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: PILL_RADIUS,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { GAP } from '@/constants/look';
+import type { Loaded } from '@/hooks/useLoaded';
+import { Page, useMeasure, type PageProps } from './Page';
+import { useScrolling } from './useScrolling';
+import { WhenLoaded, type WhenLoadedProps } from './WhenLoaded';
+
+/** Room between the keyboard and the field in use, for its error. */
+const KEYBOARD_CLEARANCE = 56;
+
+/** A page of cards. It scrolls the field in use clear of the keyboard. */
+export function ScrollPage({ children, ...page }: PageProps) {
+  const measure = useMeasure(page.isSingleColumn);
+  const { refreshControl, paddingBottom } = useScrolling(page);
+  return (
+    <Page {...page}>
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[measure, styles.content, { paddingBottom }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </Page>
+  );
+}
+
+type AnswerPageProps<Data> = Omit<PageProps, 'children'> & WhenLoadedProps<Data> & { loaded: Loaded<Data> };
+
+/** A page that shows one call's answer. */
+export function AnswerPage<Data>({ skeleton, children, ...page }: AnswerPageProps<Data>) {
+  return (
+    <ScrollPage {...page}>
+      <WhenLoaded loaded={page.loaded} skeleton={skeleton}>
+        {children}
+      </WhenLoaded>
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: GAP },
+});

@@ -1,0 +1,124 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, MARGIN, MEASURE } from '@/constants/look';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { usePalette } from '@/hooks/usePalette';
+import { Words } from '../basics/Words';
+import { IconButton } from '../controls/IconButton';
+import { IsInSheet } from '../controls/TextWell';
+
+const TALL = ['88%'];
+const RADIUS = 20;
+
+export interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** For content that scrolls by itself, such as a long list. Otherwise the sheet is as high as its content. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+// The library's own backdrop and background announce themselves in English, and as sliders.
+const UNANNOUNCED = { accessible: false, accessibilityRole: null, accessibilityLabel: null } as const;
+
+function Backdrop(backdrop: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdrop}
+      {...UNANNOUNCED}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background, { backgroundColor: usePalette().card }]} />;
+}
+
+function Grip() {
+  return <View style={[styles.grip, { backgroundColor: usePalette().muted }]} />;
+}
+
+/** A bottom sheet. Its content is mounted only while it shows. */
+export function Sheet({ title, isOpen, onClose, isTall = false, children }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - MEASURE.single) / 2);
+  const modal = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+
+  useAndroidBack(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen === isPresented.current) return;
+    isPresented.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modal.current?.present();
+    else modal.current?.dismiss();
+  }, [isOpen]);
+
+  function handleDismiss() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[styles.content, isTall && styles.fill, { paddingBottom: insets.bottom + MARGIN }]}
+    >
+      <View style={styles.head}>
+        <Words role="heading" aria-level={2} variant="section" style={styles.fill}>
+          {title}
+        </Words>
+        <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
+      </View>
+      <IsInSheet value>{children}</IsInSheet>
+    </View>
+  );
+  return (
+    <BottomSheetModal
+      ref={modal}
+      {...UNANNOUNCED}
+      stackBehavior="push"
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL : undefined}
+      topInset={insets.top + MARGIN}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Grip}
+      onDismiss={handleDismiss}
+      style={{ marginHorizontal }}
+    >
+      {isTall ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  grip: { alignSelf: 'center', width: 36, height: 4, marginVertical: 8, borderRadius: 2, opacity: 0.5 },
+  content: { gap: GAP, paddingHorizontal: MARGIN },
+  head: { flexDirection: 'row', alignItems: 'center', marginRight: -10, marginBottom: -4 },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollPage } from '@/components/page/ScrollPage';
+
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  return <ScrollPage isTab title={t('dashboard')} />;
+}
