@@ -6,7 +6,7 @@ import { usageSchema } from './usages';
 
 const dashboardSchema = balanceSchema.extend({
   nextPayment: paymentSchema.nullable(),
-  /** The three that earned most in each currency, the currency with most usages first. */
+  /** The three that earned most in each currency, the member's usual currency first. */
   topSongs: z.array(moneySchema.extend({ songId: z.string(), title: z.string() })),
   /** The twelve months up to the latest usage. */
   topSongsPeriod: z.object({ from: z.string(), to: z.string() }).nullable(),

@@ -3,8 +3,8 @@ import type { Dashboard } from '@domain/calls/dashboard';
 import { monthOfStamp, periodStamps } from '@domain/playTime';
 import type { MemberContext } from '../http/callers';
 import { reportedSpan, type LedgerQuery } from '../ledger/query';
+import { byCurrency } from '../payments/balance';
 import { openRankings } from '../reports/wholeRanking';
-import { usageTotals } from '../usages/totals';
 
 const TOP = 3;
 const MONTHS = 12;
@@ -19,7 +19,7 @@ export async function topSongsOf(
 
   const period = monthPeriod(monthAt(Math.max(0, monthOfStamp(span.last) + 1 - MONTHS)), MONTHS);
   const query = { ...everything, range: periodStamps(period) };
-  const rankings = (await usageTotals(context, query)).map(async ({ currency }) => {
+  const rankings = byCurrency(query.statements).map(async ([currency]) => {
     const { rank, print } = await openRankings(context, query, currency);
     return rank('song', TOP)
       .map(print)

@@ -93,7 +93,7 @@ export async function schedule(context: OfficeContext, order: Order) {
     const details = { ...termsOf(payment), replaced: previous ? termsOf(previous) : null };
     return {
       answer: { ...registerEntry(context, member, payment), outcome: previous ? 'replaced' : 'scheduled' },
-      entries: { payments: [...others, payment] },
+      entries: order.dryRun ? undefined : { payments: [...others, payment] },
       alongside: (writer) => recordAudit(context, writer, { action: 'payment schedule', member, details }),
     };
   });

@@ -50,6 +50,8 @@ export const schedulePayment = defineCall({
       .array(newAdjustmentSchema)
       .max(...atMost('adjustments'))
       .default([]),
+    /** Answers or refuses as it would, and changes nothing. */
+    dryRun: z.boolean().default(false),
   }),
   output: memberPaymentSchema.extend({ outcome: z.enum(['scheduled', 'replaced', 'unchanged']) }),
 });
