@@ -17,8 +17,9 @@ const pathNumber = z.coerce.number<number>().int().min(0);
 /** Sends `UPLOAD_PART_BYTES` of a file of `size` bytes. Parts that no song takes up expire after a day. */
 export const uploadPart = defineCall({
   method: 'POST',
-  path: '/uploads/:extension/:size/:index',
+  path: '/uploads/:songId/:extension/:size/:index',
   input: z.object({
+    songId: idSchema,
     extension: z.string().max(10).toLowerCase(),
     size: pathNumber,
     index: pathNumber,

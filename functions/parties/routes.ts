@@ -1,4 +1,11 @@
+import { listParties } from '@domain/calls/parties';
 import type { MemberContext } from '../http/callers';
-import type { Route } from '../http/route';
+import { route } from '../http/route';
+import { recentParties, searchParties } from './search';
 
-export const partyRoutes: Route<MemberContext>[] = [];
+export const partyRoutes = [
+  route(listParties, async (context: MemberContext, { q }) => ({
+    items: await (q.trim() ? searchParties(context, q) : recentParties(context)),
+    nextCursor: null,
+  })),
+];

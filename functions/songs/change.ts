@@ -91,7 +91,7 @@ export function changeSongs<After extends Standing>(
   );
 }
 
-type Decided<Outcome> =
+export type Decided<Outcome> =
   (Outcome & { alongside?: Alongside[] }) | Promise<Outcome & { alongside?: Alongside[] }>;
 
 export async function changeSong<After extends Standing>(

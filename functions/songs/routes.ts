@@ -1,7 +1,17 @@
 import { listFacets } from '@domain/calls/facets';
 import { importWorks, listWorks } from '@domain/calls/office/catalogue';
+import {
+  addCertification,
+  getSongDossier,
+  listSocietySongs,
+  removeImportedSong,
+  revokeCertification,
+} from '@domain/calls/office/songs';
 import { getSong, listSongs, setSongTags, tagSongs } from '@domain/calls/songs';
-import type { MemberContext } from '../http/callers';
+import { certify, revoke } from '../certifications/certify';
+import { documentOfficeRoutes } from '../documents/routes';
+import { fileOfficeRoutes } from '../files/routes';
+import type { MemberContext, OfficeContext } from '../http/callers';
 import { remembered } from '../http/remembered';
 import { route } from '../http/route';
 import { partiesInUse, tagsInUse } from '../repertoire/filter';
@@ -10,7 +20,10 @@ import { readRepertoire } from '../repertoire/snapshot';
 import { changeTags, tagMany } from '../repertoire/tagging';
 import { importCatalogue } from './catalogue';
 import { songDetail } from './detail';
+import { dossierOf, societySongs } from './dossier';
 import { workIdentities } from './identities';
+import { removeImported } from './remove';
+import { existingSong, readSong } from './song';
 
 async function facets(context: MemberContext) {
   const rows = await readRepertoire(context, context.member);
@@ -28,4 +41,16 @@ export const songRoutes = [
   }),
 ];
 
-export const songOfficeRoutes = [route(importWorks, importCatalogue), route(listWorks, workIdentities)];
+export const songOfficeRoutes = [
+  route(importWorks, importCatalogue),
+  route(listWorks, workIdentities),
+  route(listSocietySongs, societySongs),
+  route(getSongDossier, async (context: OfficeContext, { id }) =>
+    dossierOf(context, existingSong(await readSong(context, id))),
+  ),
+  route(removeImportedSong, removeImported),
+  route(addCertification, certify),
+  route(revokeCertification, revoke),
+  ...documentOfficeRoutes,
+  ...fileOfficeRoutes,
+];

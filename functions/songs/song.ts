@@ -107,6 +107,9 @@ export const signingsOf = (song: SongRecord | null) => song?.submission?.signing
 
 export const unsignedOf = (song: SongRecord) => signingsOf(song).filter(({ signedAt }) => !signedAt);
 
+export const signersBesides = (song: SongRecord, { id }: Member) =>
+  signingsOf(song).flatMap(({ memberId }) => (memberId === id ? [] : memberId));
+
 /** The members who have the song in their repertoire: its owner, and those who have signed. */
 export const holdersOf = (song: SongRecord | null) =>
   song

@@ -1,0 +1,56 @@
+import { memoize } from 'es-toolkit';
+import { toRequest, type Received } from '@domain/calls/call';
+import { idSchema } from '@domain/calls/fields';
+import { getDossierDocument, type listSocietySongs, type SongDossier } from '@domain/calls/office/songs';
+import { songSchema } from '@domain/calls/songs';
+import { PAGE_SIZE } from '@domain/limits';
+import type { Backend } from '../backend';
+import { documentsOf } from '../documents/document';
+import { describeDocument } from '../documents/list';
+import { pageFrom, readCursor, writeCursor } from '../http/cursor';
+import { findMember, readMember } from '../members/member';
+import { readRepertoire } from '../repertoire/snapshot';
+import { recordOf } from '../storage/documents';
+import { describeSong } from './detail';
+import { songCollection, type SongRecord } from './song';
+
+// Songs as the back office sees them.
+
+type Filter = Received<typeof listSocietySongs>;
+
+export const dossierOf = async (backend: Backend, song: SongRecord): Promise<SongDossier> => ({
+  ...describeSong(song),
+  owner: (await readMember(backend, song.ownerId)).email,
+  documents: documentsOf(song).map((document) => ({
+    ...describeDocument(document),
+    fileUrl: toRequest(getDossierDocument, { songId: song.id, id: document.documentId }).path,
+    memberId: document.memberId,
+    signer: document.name,
+  })),
+});
+
+async function pageOfMember(backend: Backend, memberKey: string, { status, cursor }: Filter) {
+  const songs = (await readRepertoire(backend, await findMember(backend, memberKey)))
+    .filter((row) => row.listed && (!status || row.status === status))
+    .map((row) => ({ ...row, id: row.songId }));
+  return pageFrom(songs, ({ id }) => id, cursor);
+}
+
+async function pageOfSociety(backend: Backend, { status = 'under_review', cursor }: Filter) {
+  const ordered = songCollection(backend).where('status', '==', status).orderBy('__name__').limit(PAGE_SIZE);
+  const { docs } = await (cursor ? ordered.startAfter(readCursor(cursor, status, idSchema)) : ordered).get();
+  const last = docs[PAGE_SIZE - 1];
+  return { items: docs.map(recordOf<SongRecord>), nextCursor: last ? writeCursor(status, last.id) : null };
+}
+
+export async function societySongs(backend: Backend, filter: Filter) {
+  const page = await (filter.member
+    ? pageOfMember(backend, filter.member, filter)
+    : pageOfSociety(backend, filter));
+  const ownerOf = memoize((memberId: string) => readMember(backend, memberId));
+  const items = page.items.map(async (song) => ({
+    ...songSchema.parse(song),
+    owner: (await ownerOf(song.ownerId)).email,
+  }));
+  return { ...page, items: await Promise.all(items) };
+}
