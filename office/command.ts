@@ -1,4 +1,6 @@
-import { Option, type CommandUnknownOpts } from '@commander-js/extra-typings';
+import { InvalidArgumentError, Option, type CommandUnknownOpts } from '@commander-js/extra-typings';
+import type { z } from 'zod';
+import { memberKeySchema } from '@domain/calls/fields';
 
 /** Adds a command with what every one has: a summary, `--json`, and an example in its help. */
 export const addCommand = <Usage extends string>(
@@ -12,4 +14,14 @@ export const addCommand = <Usage extends string>(
     .option('--json', 'print the result as JSON, and nothing else on standard output')
     .addHelpText('after', `\nExample:\n  npm run office -- ${example}`);
 
-export const memberOption = () => new Option('--member <member>', "the member's e-mail address or IPI");
+/** Reads an option's value by a schema, so that a slip is named before any long work starts. */
+export const checkedBy =
+  <Value>(schema: z.ZodType<Value, string>) =>
+  (typed: string) => {
+    const { data, error } = schema.safeParse(typed);
+    if (error) throw new InvalidArgumentError(`It ${error.issues[0]!.message}.`);
+    return data;
+  };
+
+export const memberOption = () =>
+  new Option('--member <member>', "the member's e-mail address or IPI").argParser(checkedBy(memberKeySchema));

@@ -36,8 +36,9 @@ export function createCellStore() {
   return { codeOf, put, finish };
 }
 
-export interface GatheredColumn {
+interface GatheredColumn {
   heading: string;
+  isInFile: boolean;
   /** Each distinct cell, by its code. */
   cells: Cell[];
   codeAt: (row: number) => number;
@@ -53,7 +54,7 @@ export interface Column<Value = unknown> extends GatheredColumn {
 
 /** Reads each distinct cell once. */
 export function readColumn<Value>(
-  { heading, cells: written, codeAt }: GatheredColumn,
+  { cells: written, codeAt, ...origin }: GatheredColumn,
   field: Field<Value>,
   conventions: Conventions,
   alias: Record<string, string> = {},
@@ -71,7 +72,7 @@ export function readColumn<Value>(
   const values = cells.map((cell) => (cell === '' ? empty : read(cell)));
   const readable = values.map((value) => (value instanceof Unreadable ? undefined : value));
   return {
-    heading,
+    ...origin,
     cells,
     values,
     codeAt,

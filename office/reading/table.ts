@@ -66,7 +66,12 @@ export async function readTable<Named extends Fields>(
 
   const columns = mapValues(fields, (field, name) => {
     const gathered = inFile.get(name) ?? { heading: name, cells: [profile.set[name] ?? ''], codeAt: () => 0 };
-    return readColumn(gathered, field, { ...profile, separator }, profile.alias[name]);
+    return readColumn(
+      { ...gathered, isInFile: inFile.has(name) },
+      field,
+      { ...profile, separator },
+      profile.alias[name],
+    );
   });
   const table: Table<Fields> = {
     length,

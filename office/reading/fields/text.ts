@@ -11,6 +11,14 @@ export function textField(maxLength: number = LIMITS.nameLength): Field<string> 
   return { readerFor: () => (cell) => (characterCount(String(cell)) > maxLength ? tooLong : String(cell)) };
 }
 
+/** Takes what files write for "none" as an empty cell. */
+export const orPlaceholder = <Value>(field: Field<Value>): Field<Value | null> => ({
+  readerFor(cells, conventions) {
+    const read = field.readerFor(cells, conventions);
+    return (cell) => (/^([Nn]\/[Aa]|NULL|[-–—]+)$/.test(String(cell)) ? null : read(cell));
+  },
+});
+
 /** One of a few keywords, each with the other words that files have for it. */
 export function keywordField<Keyword extends string>(name: string, synonyms: Record<Keyword, string[]>) {
   const keywords = Object.keys(synonyms) as Keyword[];

@@ -1,0 +1,23 @@
+import { LIMITS } from '@domain/limits';
+
+/** For all that a request holds beside its items. */
+const ENVELOPE_BYTES = 256 * 1024;
+
+export const jsonBytes = (value: unknown) => Buffer.byteLength(JSON.stringify(value));
+
+/** Splits items into requests, each within its number of items and its size. */
+export function intoRequests<Item>(items: readonly Item[], most: number, bytesOf: (item: Item) => number) {
+  const requests: Item[][] = [];
+  let current: Item[] = [];
+  let room = -1;
+  for (const item of items) {
+    const bytes = bytesOf(item);
+    if (bytes > room || current.length === most) {
+      requests.push((current = []));
+      room = LIMITS.officeRequestBytes - ENVELOPE_BYTES;
+    }
+    current.push(item);
+    room -= bytes;
+  }
+  return requests;
+}

@@ -1,0 +1,90 @@
+import { memoize } from 'es-toolkit';
+import { dateOf, twoDigits } from '@domain/calendar';
+import { Unreadable, type Cell, type Field } from '../field';
+import type { DateOrder } from '../options';
+import { readCalendarDate } from './calendarDate';
+import { settleConvention } from './convention';
+
+const DAY_MS = 86_400_000;
+const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
+/** A spreadsheet's count of days, from 1954 to 2064, with the time as its fraction. */
+const SERIAL = /^[2-5]\d{4}([.,]\d+)?$/;
+const DAY_FRACTION = /^0([.,]\d+)?$/;
+const YEAR_AT_EITHER_END = /^\d\d-\d\d-\d\d(?!\d)/;
+
+/** Seconds are dropped, and so is a zone: the time stays the broadcaster's wall clock. */
+const CLOCK =
+  /^(\d\d?)(?: ?[:.h]? ?(\d\d)(?:[:.]?[0-5]\d(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m\.?|h|uhr)? ?(?:z|utc|[a-z]{1,3}t)?(?:[+-]\d\d?(?::?\d\d)?)?$/i;
+const BEFORE_CLOCK = /(?<=\d)T(?=\d)| (?=\d\d?(?:[:h]| ?[ap]\.? ?m\b|\.\d\d(?![.\d])))/i;
+
+function readClock(text: string): string | null {
+  const [, hour, minute, half] = CLOCK.exec(text) ?? [];
+  if (!(minute || half) || Number(minute) > 59 || Number(hour) > (half ? 12 : 23)) return null;
+  const hours = half ? (Number(hour) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
+  return `${twoDigits(hours)}:${minute ?? '00'}`;
+}
+
+/** A fraction can fall just short of its time: by part of a second, or with few decimals by some seconds. */
+function momentOf(serial: string) {
+  const step = /[.,]\d{5}/.test(serial) ? 1000 : 60_000;
+  return new Date(
+    SPREADSHEET_DAY_ZERO + Math.round((Number(serial.replace(',', '.')) * DAY_MS) / step) * step,
+  );
+}
+
+/** When a song was played: a month, a day or a minute. */
+export const playTimeField: Field<string> = {
+  readerFor(cells, { dateOrder }) {
+    const serialsHaveTimes = cells.some(
+      (cell) => SERIAL.test(String(cell)) && /[.,]\d*[1-9]/.test(String(cell)),
+    );
+    const dateReader = memoize((order: DateOrder) =>
+      memoize((text: string) => readCalendarDate(text, order)),
+    );
+
+    function read(cell: Cell, order: DateOrder) {
+      const text = String(cell);
+      if (SERIAL.test(text))
+        return serialsHaveTimes ? momentOf(text).toISOString().slice(0, 16) : dateOf(momentOf(text));
+      // A spreadsheet makes the number 2025.1 of October 2025.
+      if (/^\d{4}\.1$/.test(text)) return null;
+      const gap = text.search(BEFORE_CLOCK);
+      if (gap < 0) return dateReader(order)(text);
+      const [date, clock] = [dateReader(order)(text.slice(0, gap)), readClock(text.slice(gap + 1))];
+      return date && clock && atClock(date, clock);
+    }
+    const settled = settleConvention(cells, dateOrder, {
+      ways: { dmy: 'the day first', mdy: 'the month first' },
+      option: '--date-order',
+      expected: 'a date',
+      read,
+    });
+    const unsure = new Unreadable(
+      'could have the year first. If it is last, say so with --date-order dmy or mdy',
+    );
+    return (cell) => (!dateOrder && YEAR_AT_EITHER_END.test(String(cell)) ? unsure : settled(cell));
+  },
+};
+
+/** A time of day in a column of its own, as `21:14`. */
+export const clockField: Field<string> = {
+  readerFor(cells) {
+    // As text, 0.30 is half past midnight, unless the column shows that it holds fractions of a day.
+    const hasFractions = cells.some((cell) => /^0[.,]\d{3}/.test(String(cell)));
+    const hasHours = cells.some((cell) => Number(cell) >= 1);
+    const unreadable = new Unreadable('not a time of day');
+    return (cell) => {
+      const text = String(cell);
+      if (DAY_FRACTION.test(text) && (hasFractions || (typeof cell === 'number' && !hasHours))) {
+        return momentOf(text).toISOString().slice(11, 16);
+      }
+      return readClock(text) ?? unreadable;
+    };
+  },
+};
+
+/** A day at a time. Null for a whole month, and for a day that has another time than midnight already. */
+export function atClock(playedAt: string, clock: string): string | null {
+  const [date = '', own = '00:00'] = playedAt.split('T');
+  return date.length === 10 && (own === '00:00' || own === clock) ? `${date}T${clock}` : null;
+}

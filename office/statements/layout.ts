@@ -1,0 +1,43 @@
+import { required, type FileLayout } from '../reading/field';
+import { countryField } from '../reading/fields/countries';
+import { currencyField } from '../reading/fields/currencies';
+import { amountField, countField } from '../reading/fields/numbers';
+import { keywordField, orPlaceholder, textField } from '../reading/fields/text';
+import { clockField, playTimeField } from '../reading/fields/times';
+import type { Table } from '../reading/table';
+
+/** These only have to match a song or a member. None of them is stored. */
+const matchedText = textField(Infinity);
+
+export const STATEMENT_LAYOUT = {
+  fields: {
+    member: matchedText,
+    work_code: orPlaceholder(matchedText),
+    iswc: orPlaceholder(matchedText),
+    isrc: orPlaceholder(matchedText),
+    title: matchedText,
+    channel_type: required(
+      keywordField('channel_type', {
+        radio: ['Hörfunk'],
+        tv: ['television', 'televisione', 'Fernsehen'],
+        stream: ['streams', 'streaming', 'online'],
+      }),
+    ),
+    channel: textField(),
+    show: orPlaceholder(textField()),
+    dsp: orPlaceholder(textField()),
+    country: required(countryField),
+    played_at: required(playTimeField),
+    time: orPlaceholder(clockField),
+    plays: countField,
+    streams: countField,
+    amount: required(amountField),
+    currency: required(currencyField),
+  },
+  anyOf: [
+    ['work_code', 'iswc', 'isrc', 'title'],
+    ['channel', 'dsp'],
+  ],
+} satisfies FileLayout;
+
+export type StatementTable = Table<typeof STATEMENT_LAYOUT.fields>;

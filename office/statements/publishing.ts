@@ -1,0 +1,91 @@
+import { compact, differenceBy } from 'es-toolkit';
+import {
+  listStatements,
+  publishStatement,
+  withdrawStatement,
+  type PublishedStatement,
+} from '@domain/calls/office/statements';
+import { OfficeError, type OfficeClient } from '../client';
+import { counted } from '../output';
+import { workThrough } from '../progress';
+import type { ReadingOptions } from '../reading/options';
+import { readStatements, spanOf } from './drafts';
+import { stageDrafts, type Publication, type Terms } from './upload';
+
+const CONFLICTS_SHOWN = 20;
+
+interface Conflict {
+  member: string;
+  cause: string;
+}
+
+function refuseConflicts(conflicts: readonly Conflict[]) {
+  if (conflicts.length === 0) return;
+  const report = [
+    `${counted(conflicts.length, 'statement')} cannot be changed. Nothing was written.`,
+    ...conflicts.slice(0, CONFLICTS_SHOWN).map(({ member, cause }) => `  ${member}: ${cause}`),
+    ...(conflicts.length > CONFLICTS_SHOWN ? ['  --json lists the others.'] : []),
+  ];
+  throw new OfficeError('conflict', report.join('\n'), { conflicts });
+}
+
+const heldByPayments = (statements: readonly PublishedStatement[]) =>
+  statements
+    .filter(({ paymentRef }) => paymentRef)
+    .map(({ member, ref, paymentRef }) => ({
+      member,
+      cause: `Statement ${ref} is in payment ${paymentRef}, and cannot be withdrawn.`,
+    }));
+
+async function rehearse(office: OfficeClient, publication: Publication): Promise<Conflict | null> {
+  try {
+    await office.sendPatiently(publishStatement, { ...publication, dryRun: true });
+    return null;
+  } catch (error) {
+    if (!(error instanceof OfficeError) || !['conflict', 'too_large'].includes(error.code)) throw error;
+    return { member: publication.member, cause: error.message };
+  }
+}
+
+/** Withdraws all of these statements, or none if a payment holds one. */
+export function withdrawAll(office: OfficeClient, statements: readonly PublishedStatement[]) {
+  refuseConflicts(heldByPayments(statements));
+  return workThrough('Withdrawing', statements, ({ member, ref }) =>
+    office.send(withdrawStatement, { member, ref }),
+  );
+}
+
+/** Publishes a statement or a distribution. A repeat changes nothing, so a second run finishes a first. */
+export async function publishFile(
+  office: OfficeClient,
+  path: string,
+  terms: Terms,
+  options: ReadingOptions & { member?: string; dryRun?: boolean },
+) {
+  const { ref, replace } = terms;
+  const { drafts, isDistribution } = await readStatements(office, path, options);
+  const standing = isDistribution && replace ? await office.list(listStatements, { ref }) : [];
+  const withdrawn = differenceBy(standing, drafts, ({ member }) => member);
+
+  if (options.dryRun) {
+    const statements = drafts.map(({ lines, ...draft }) => {
+      const { from: periodStart, to: periodEnd } = terms.period ?? spanOf(lines);
+      return { ...draft, ref, lines: lines.length, periodStart, periodEnd, outcome: 'checked' as const };
+    });
+    return { isDistribution, statements, withdrawn };
+  }
+
+  const publications = await stageDrafts(office, drafts, terms);
+  if (isDistribution) {
+    const conflicts = await workThrough('Checking', publications, (publication) =>
+      rehearse(office, publication),
+    );
+    refuseConflicts([...compact(conflicts), ...heldByPayments(withdrawn)]);
+  }
+  const statements = await workThrough('Publishing', publications, (publication) =>
+    office.sendPatiently(publishStatement, publication),
+  );
+  return { isDistribution, statements, withdrawn: await withdrawAll(office, withdrawn) };
+}
+
+export type PublishedFile = Awaited<ReturnType<typeof publishFile>>;
