@@ -1,4 +1,4 @@
-import { sumBy, uniqBy } from 'es-toolkit';
+import { range, sumBy, uniqBy } from 'es-toolkit';
 import { LIMITS } from './limits';
 
 export const SHARE_ROLES = ['author', 'composer', 'publisher'] as const;
@@ -33,12 +33,24 @@ export const toHundredths = (percent: number) => Math.round(percent * 100);
 
 export const toPercent = (hundredths: number) => hundredths / 100;
 
+/** Reads `33.33`, `33,33` or `33.33 %` as hundredths; null if it is no percentage with at most two decimals. */
+export function readShare(text: string): number | null {
+  const [, percent] = /^(\d+[.,]?|\d*[.,]\d{1,2}0*)\s*%?$/.exec(text.trim()) ?? [];
+  return percent ? toHundredths(Number(percent.replace(',', '.'))) : null;
+}
+
+/** Shares that total exactly 100%. The first parties get the odd hundredths. */
+export const equalShares = (parties: number) =>
+  range(parties).map((index) => Math.floor(WHOLE_SHARE / parties) + Number(index < WHOLE_SHARE % parties));
+
+export const isShareInRange = (hundredths: number) => hundredths > 0 && hundredths <= WHOLE_SHARE;
+
 export const groupTotal = (group: readonly { hundredths: number }[]) =>
   sumBy(group, (share) => share.hundredths);
 
 function groupProblem(group: ShareClaim[], tolerance: number): ShareProblem['code'] | null {
   if (group.length === 0) return null;
-  if (!group.every(({ hundredths }) => hundredths > 0 && hundredths <= WHOLE_SHARE)) return 'shareOutOfRange';
+  if (!group.every(({ hundredths }) => isShareInRange(hundredths))) return 'shareOutOfRange';
   if (uniqBy(group, (share) => share.partyKey).length < group.length) return 'partyRepeated';
   return Math.abs(groupTotal(group) - WHOLE_SHARE) > tolerance ? 'totalWrong' : null;
 }
