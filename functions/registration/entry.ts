@@ -21,6 +21,8 @@ async function partyWithId(context: MemberContext, partyId: string): Promise<Nam
   return named.party;
 }
 
+const isMember = (party: TypedParty): party is NamedParty => 'memberId' in party;
+
 async function enteredShares(context: MemberContext, { title, shares }: SongEntry) {
   const found = await Promise.all(
     shares.map(async ({ partyId = '', party, ...share }) => ({
@@ -28,10 +30,10 @@ async function enteredShares(context: MemberContext, { title, shares }: SongEntr
       party: party ?? (await partyWithId(context, partyId)),
     })),
   );
-  const typed = found.flatMap(({ party }) => ('partyId' in party ? [] : party));
+  const typed = found.flatMap(({ party }) => (isMember(party) ? [] : party));
   const identify = await partyIdentifier(context, context.member, typed);
   const records = found.map(({ party, role, percent }) => ({
-    ...('partyId' in party ? party : identify(party)),
+    ...(isMember(party) ? party : identify(party)),
     role,
     hundredths: toHundredths(percent),
   }));

@@ -24,7 +24,7 @@ const BYTES_PER_AMOUNT = 100;
 
 export const describeCertification = (
   songId: string,
-  { id, type, issuedAt }: CertificationRecord,
+  { id, type, issuedAt }: Omit<CertificationRecord, 'file'>,
 ): Certification => ({
   id,
   songId,
