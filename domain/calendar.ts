@@ -55,3 +55,9 @@ export function periodYearBefore({ from, to }: Period): Period {
 }
 
 export const isWithin = (date: string, { from, to }: Period) => date >= from && date <= to;
+
+/** The days that two overlapping periods share. */
+export const overlapOf = (a: Period, b: Period): Period => ({
+  from: a.from > b.from ? a.from : b.from,
+  to: a.to < b.to ? a.to : b.to,
+});

@@ -1,5 +1,5 @@
 import { memoize, once } from 'es-toolkit';
-import type { Period } from './calendar';
+import { monthOf, type Period } from './calendar';
 import { countryName } from './countries';
 import type { Locale } from './locales';
 import { centsToDecimal, MICRO_DIGITS, microsToCents, microsToDecimal, minorDigits } from './money';
@@ -46,17 +46,24 @@ function dateFormats(locale: Locale) {
     return (date: string | number) => format().format(new Date(date));
   };
   const date = calendarFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const shortMonth = calendarFormat({ month: 'short', year: 'numeric' });
   const weekday = calendarFormat({ weekday: 'short' });
 
   return {
     date,
     longDate: calendarFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
     month: calendarFormat({ month: 'long', year: 'numeric' }),
-    shortMonth: calendarFormat({ month: 'short', year: 'numeric' }),
+    shortMonth,
     monthName: calendarFormat({ month: 'long' }),
     monthInitial: calendarFormat({ month: 'narrow' }),
     /** Takes 0 for Monday. */
     weekday: (day: number) => weekday(A_MONDAY + day * DAY_MS),
+    /** A play's time, as exact as it was reported and always on the 24-hour clock. */
+    playedAt(playedAt: string) {
+      const [day = '', time] = playedAt.split('T');
+      if (day === monthOf(day)) return shortMonth(day);
+      return time ? `${date(day)}, ${time}` : date(day);
+    },
     period: ({ from, to }: Period) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
   };
 }

@@ -8,15 +8,15 @@ export interface Receipt {
   amountCents: number;
 }
 
-const paidWithin = (receipts: readonly Receipt[], period: Period) =>
+export const growthPercent = (receipts: readonly Receipt[], period: Period) =>
   amountOf(receipts.filter(({ paidAt }) => isWithin(paidAt, period)));
 
 const yearUpTo = (date: string): Period => ({ from: yearPeriod(yearOf(date)).from, to: date });
 
 /** This year to date against the same span of last year. Without anything last year there is no percentage. */
 export function growthOf(receipts: readonly Receipt[], today: string) {
-  const thisYearCents = paidWithin(receipts, yearUpTo(today));
-  const lastYearCents = paidWithin(receipts, yearUpTo(yearBefore(today)));
+  const thisYearCents = growthPercent(receipts, yearUpTo(today));
+  const lastYearCents = growthPercent(receipts, yearUpTo(yearBefore(today)));
   // After a year of corrections below zero, a rise must still read as a rise.
   const percent =
     lastYearCents === 0 ? null : ((thisYearCents - lastYearCents) * 100) / Math.abs(lastYearCents);
@@ -25,4 +25,4 @@ export function growthOf(receipts: readonly Receipt[], today: string) {
 
 /** Twelve sums, from January. */
 export const monthlySums = (receipts: readonly Receipt[], year: number) =>
-  range(1, 13).map((month) => paidWithin(receipts, monthPeriod(`${year}-${twoDigits(month)}`)));
+  range(1, 13).map((month) => growthPercent(receipts, monthPeriod(`${year}-${twoDigits(month)}`)));

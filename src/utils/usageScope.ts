@@ -1,5 +1,6 @@
 import { attempt, omit } from 'es-toolkit';
 import { z } from 'zod';
+import { ALL_TIME } from '@domain/calendar';
 import type { Ranking } from '@domain/calls/reports';
 import { usageFilterSchema } from '@domain/calls/usages';
 import { facetFilter, facetSchema } from './facets';
@@ -13,6 +14,12 @@ const scopeSchema = z.object({
   statementRef: z.string().optional(),
 });
 export type UsageScope = z.output<typeof scopeSchema>;
+
+/** The scope of a figure, which is always in one currency. */
+export type FigureScope = UsageScope & { currency: string };
+
+export const scopePeriod = ({ from, to }: UsageScope) =>
+  from || to ? { from: from ?? ALL_TIME.from, to: to ?? ALL_TIME.to } : undefined;
 
 export function scopeFilter({ facets = [], title, statementRef, ...filter }: UsageScope) {
   return { ...filter, ...facetFilter(facets) };

@@ -6,7 +6,10 @@ import { Icon } from '../basics/Icon';
 import { IconButton } from './IconButton';
 import { TextWell } from './TextWell';
 
-export interface SearchFieldProps {
+/** How long a search of the server waits for the next letter. */
+export const TYPING_PAUSE_MS = 200;
+
+interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (text: string) => void;

@@ -10,7 +10,7 @@ const INSET = 3;
 interface WellSwitchProps<Value> {
   label: string;
   /** An option with an icon shows that alone, and its label is only spoken. */
-  options: { value: Value; label: string; icon?: IconName }[];
+  options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
   isAccented?: boolean;

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
 import type { Tone } from '@/constants/look';
@@ -10,6 +10,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { barScale } from '@/utils/barScale';
 import { Words } from '../basics/Words';
 import { IconButton } from '../controls/IconButton';
+import { TouchPlot } from './TouchPlot';
 
 const HEIGHT = 132;
 const PADDING = 6;
@@ -45,8 +46,7 @@ export function ColumnChart({ columns, selected, onSelect, children }: ColumnCha
   const progress = useEntrance(GROW_MS);
   const growing = useAnimatedStyle(() => ({ transform: [{ scaleY: progress.get() }] }));
 
-  const handleTouch = ({ nativeEvent }: GestureResponderEvent) =>
-    onSelect(clamp(Math.floor(nativeEvent.locationX / slot), 0, columns.length - 1));
+  const handleTouch = (x: number) => onSelect(clamp(Math.floor(x / slot), 0, columns.length - 1));
 
   const drawColumn = ({ bars }: ChartColumn, index: number) => {
     const step = Math.min(MOST_BAR_WIDTH, (slot * 0.76) / bars.length);
@@ -67,15 +67,10 @@ export function ColumnChart({ columns, selected, onSelect, children }: ColumnCha
 
   return (
     <View style={styles.chart}>
-      <View
-        accessible
-        role="img"
-        aria-label={columns.map(({ description }) => description).join('; ')}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={handleTouch}
-        onResponderMove={handleTouch}
-        style={styles.plot}
+      <TouchPlot
+        description={columns.map(({ description }) => description).join('; ')}
+        onWidth={setWidth}
+        onTouch={handleTouch}
       >
         <View
           style={[styles.marker, { left: slot * selected, width: slot, backgroundColor: palette.well }]}
@@ -101,7 +96,7 @@ export function ColumnChart({ columns, selected, onSelect, children }: ColumnCha
             </Words>
           ))}
         </View>
-      </View>
+      </TouchPlot>
       <View style={styles.readout}>
         <View aria-live="polite" style={styles.values}>
           {children}
@@ -127,7 +122,6 @@ export function ColumnChart({ columns, selected, onSelect, children }: ColumnCha
 
 const styles = StyleSheet.create({
   chart: { gap: 8 },
-  plot: { pointerEvents: 'box-only', userSelect: 'none' },
   marker: { position: 'absolute', top: 0, bottom: 0, borderRadius: 8 },
   bars: { height: HEIGHT },
   labels: { flexDirection: 'row', paddingBottom: 4 },

@@ -1,15 +1,18 @@
 import { StyleSheet } from 'react-native';
 import { Words } from '../basics/Words';
 import { ProportionBar } from '../figures/ProportionBar';
-import { Row, type RowProps } from './Row';
+import { Row, RowCard, type RowProps } from './Row';
 
-interface RankRowProps extends RowProps {
+export interface RankRowProps extends RowProps {
   rank: number;
   /** Its figure against the first row's, from 0 to 1. */
   proportion: number;
+  /** For a row of a list, which is a card of its own. */
+  isCard?: boolean;
 }
 
-export function RankRow({ rank, proportion, leading, ...row }: RankRowProps) {
+export function RankRow({ rank, proportion, isCard, leading, ...row }: RankRowProps) {
+  const Container = isCard ? RowCard : Row;
   const numbered = (
     <>
       <Words variant="caption" tone="muted" tabular style={styles.rank}>
@@ -19,9 +22,9 @@ export function RankRow({ rank, proportion, leading, ...row }: RankRowProps) {
     </>
   );
   return (
-    <Row {...row} leading={numbered}>
+    <Container {...row} leading={numbered}>
       <ProportionBar proportion={proportion} />
-    </Row>
+    </Container>
   );
 }
 

@@ -1,7 +1,74 @@
 import { useTranslation } from 'react-i18next';
+import { ChipRow } from '@/components/controls/Chip';
+import { WellSwitch } from '@/components/controls/WellSwitch';
+import { CurrencySwitch } from '@/components/filters/CurrencySwitch';
+import { FacetChips } from '@/components/filters/FacetChips';
 import { ScrollPage } from '@/components/page/ScrollPage';
+import { WhenLoaded } from '@/components/page/WhenLoaded';
+import { useReportViewStore } from '@/store/reportViewStore';
+import { MEDIA } from '@domain/usage';
+import { BroadcastFigures } from './BroadcastFigures';
+import { NoPlays } from './NoPlays';
+import { OnlineFigures } from './OnlineFigures';
+import { PeriodSwitch, YearStepper } from './PeriodPicker';
+import { QuarterlyTrend } from './QuarterlyTrend';
+import { ReportedUntil } from './ReportedUntil';
+import { useReport } from './useReport';
+
+const setView = useReportViewStore.setState;
 
 export function ReportsScreen() {
   const { t } = useTranslation();
-  return <ScrollPage isTab title={t('reports')} />;
+  const { medium, facets } = useReportViewStore();
+  const { loaded, period, choosePeriod, suggestedTags } = useReport();
+  const media = MEDIA.map((value) => ({ value, label: t(value) }));
+
+  function figuresOf(report: NonNullable<typeof loaded.data>) {
+    const { from, to, currency } = report;
+    if (!currency) return <NoPlays />;
+    const scope = { medium, facets, from, to, currency };
+    if (!('trend' in report))
+      return report.lines > 0 ? <BroadcastFigures report={report} scope={scope} /> : <NoPlays />;
+    if (report.lines > 0) return <OnlineFigures report={report} scope={scope} />;
+    // The trend does not follow the period, so it has something to say even where the period has not.
+    return (
+      <>
+        <NoPlays />
+        <QuarterlyTrend trend={report.trend} scope={scope} />
+      </>
+    );
+  }
+
+  return (
+    <ScrollPage
+      isTab
+      title={t('reports')}
+      loaded={loaded}
+      actions={<YearStepper period={period} onChange={choosePeriod} />}
+    >
+      <WellSwitch
+        label={t('reportKind')}
+        options={media}
+        value={medium}
+        onChange={(medium) => setView({ medium })}
+      />
+      <PeriodSwitch period={period} onChange={choosePeriod} />
+      <ChipRow>
+        <FacetChips facets={facets} suggested={suggestedTags} onChange={(facets) => setView({ facets })} />
+      </ChipRow>
+      <WhenLoaded loaded={loaded} skeleton="figures">
+        {(report) => (
+          <>
+            <CurrencySwitch
+              currencies={report.currencies}
+              value={report.currency}
+              onChange={(currency) => setView({ currency })}
+            />
+            <ReportedUntil report={report} />
+            {figuresOf(report)}
+          </>
+        )}
+      </WhenLoaded>
+    </ScrollPage>
+  );
 }

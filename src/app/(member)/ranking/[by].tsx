@@ -1,0 +1,5 @@
+import { RankingScreen } from '@/screens/ranking';
+
+export default function RankingRoute() {
+  return <RankingScreen />;
+}

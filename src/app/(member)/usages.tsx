@@ -1,0 +1,5 @@
+import { UsagesScreen } from '@/screens/usages';
+
+export default function UsagesRoute() {
+  return <UsagesScreen />;
+}
