@@ -12,6 +12,7 @@ const DAY_MS = 86_400_000;
 function numberFormats(locale: Locale) {
   const plain = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const percent = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 2 });
+  const growth = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 1 });
   const moneyFormat = (maximumDigits?: number) =>
     memoize(
       (currency: string) =>
@@ -31,6 +32,8 @@ function numberFormats(locale: Locale) {
     number: (value: number) => plain.format(value),
     /** Takes 25 for 25%. */
     percent: (value: number) => percent.format(value / 100),
+    /** A change in percent, with its sign and at most one decimal. */
+    growth: (value: number) => withSign(value, growth.format(value / 100)),
     money,
     /** One usage's amount. Under a cent it shows its decimals, never 0.00. */
     lineMoney: (micros: number, currency: string) =>

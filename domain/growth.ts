@@ -8,21 +8,22 @@ export interface Receipt {
   amountCents: number;
 }
 
-export const growthPercent = (receipts: readonly Receipt[], period: Period) =>
+const paidWithin = (receipts: readonly Receipt[], period: Period) =>
   amountOf(receipts.filter(({ paidAt }) => isWithin(paidAt, period)));
 
 const yearUpTo = (date: string): Period => ({ from: yearPeriod(yearOf(date)).from, to: date });
 
-/** This year to date against the same span of last year. Without anything last year there is no percentage. */
+/** Null where there was nothing before. After corrections below zero, a rise still reads as a rise. */
+export const growthPercent = (now: number, before: number) =>
+  before === 0 ? null : ((now - before) * 100) / Math.abs(before);
+
+/** This year to date against the same span of last year. */
 export function growthOf(receipts: readonly Receipt[], today: string) {
-  const thisYearCents = growthPercent(receipts, yearUpTo(today));
-  const lastYearCents = growthPercent(receipts, yearUpTo(yearBefore(today)));
-  // After a year of corrections below zero, a rise must still read as a rise.
-  const percent =
-    lastYearCents === 0 ? null : ((thisYearCents - lastYearCents) * 100) / Math.abs(lastYearCents);
-  return { thisYearCents, lastYearCents, percent };
+  const thisYearCents = paidWithin(receipts, yearUpTo(today));
+  const lastYearCents = paidWithin(receipts, yearUpTo(yearBefore(today)));
+  return { thisYearCents, lastYearCents, percent: growthPercent(thisYearCents, lastYearCents) };
 }
 
 /** Twelve sums, from January. */
 export const monthlySums = (receipts: readonly Receipt[], year: number) =>
-  range(1, 13).map((month) => growthPercent(receipts, monthPeriod(`${year}-${twoDigits(month)}`)));
+  range(1, 13).map((month) => paidWithin(receipts, monthPeriod(`${year}-${twoDigits(month)}`)));

@@ -51,7 +51,7 @@ export function WhatChanged({ total, comparison, scope }: WhatChangedProps) {
       subtitle: `${print(before[measure])} → ${print(now[measure])}`,
       figure: withSign(rise, print(rise)),
       figureTone,
-      note: percent === null ? t('newSinceLastYear') : withSign(percent, formats.percent(percent)),
+      note: percent === null ? t('newSinceLastYear') : formats.growth(percent),
     } as const;
   }
 
