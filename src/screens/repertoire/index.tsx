@@ -1,7 +1,65 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollPage } from '@/components/page/ScrollPage';
+import { IconButton } from '@/components/controls/IconButton';
+import { ListPage } from '@/components/page/ListPage';
+import { ResumeDraftCard } from '@/components/registration/ResumeDraftCard';
+import { useSongPages } from '@/hooks/useSongPages';
+import { NoSongs } from './NoSongs';
+import { RepertoireCount } from './RepertoireCount';
+import { RepertoireFilters } from './RepertoireFilters';
+import { RepertoireRow } from './RepertoireRow';
+import { TagSelected } from './TagSelected';
+import { useRepertoireView } from './useRepertoireView';
+import { useSongSelection } from './useSongSelection';
 
 export function RepertoireScreen() {
   const { t } = useTranslation();
-  return <ScrollPage isTab title={t('repertoire')} />;
+  const view = useRepertoireView();
+  const loaded = useSongPages(view.filter);
+  const selection = useSongSelection();
+  const { songs: selected } = selection;
+  const total = loaded.data?.total;
+  const hasNoSongs = total === 0 && !view.isNarrowed;
+
+  return (
+    <ListPage
+      isTab
+      title={t('repertoire')}
+      loaded={loaded}
+      actions={
+        !hasNoSongs && (
+          <>
+            <IconButton
+              icon="documents-outline"
+              label={t('openDocuments')}
+              onPress={() => router.push('/documents')}
+            />
+            <IconButton
+              icon="add-circle"
+              tone="accent"
+              label={t('registerSong')}
+              onPress={() => router.push('/register')}
+            />
+          </>
+        )
+      }
+      controls={!hasNoSongs && <RepertoireFilters view={view} />}
+      lead={
+        <>
+          {!view.isNarrowed && <ResumeDraftCard />}
+          {total ? <RepertoireCount total={total} filter={view.filter} selection={selection} /> : null}
+        </>
+      }
+      keyOf={({ id }) => id}
+      renderRow={(song) => (
+        <RepertoireRow
+          song={song}
+          isSelected={selected?.some(({ id }) => id === song.id)}
+          onToggle={selection.toggle}
+        />
+      )}
+      empty={<NoSongs view={view} />}
+      footer={selected && <TagSelected songs={selected} onEnd={selection.end} />}
+    />
+  );
 }

@@ -1,0 +1,5 @@
+import { CertificationScreen } from '@/screens/certification';
+
+export default function CertificationRoute() {
+  return <CertificationScreen />;
+}

@@ -1,0 +1,5 @@
+import { SongScreen } from '@/screens/song';
+
+export default function SongRoute() {
+  return <SongScreen />;
+}

@@ -1,0 +1,5 @@
+import { TagEditorScreen } from '@/screens/tag-editor';
+
+export default function TagEditorRoute() {
+  return <TagEditorScreen />;
+}

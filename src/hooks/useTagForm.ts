@@ -1,0 +1,54 @@
+import { differenceBy, partition } from 'es-toolkit';
+import { useState } from 'react';
+import { localDate } from '@/utils/localDate';
+import { yearOf } from '@domain/calendar';
+import {
+  reviewTags,
+  TAG_KINDS,
+  tagKey,
+  TAGS_PER_SONG,
+  tagsOfKind,
+  tidyTag,
+  type Tag,
+  type TagKind,
+} from '@domain/tags';
+
+export const reviewTagsToday = (tags: readonly Tag[]) => reviewTags(tags, yearOf(localDate()));
+
+/** Tags as they are being edited. What stands in a field counts, whether or not it has been added yet. */
+export function useTagForm(saved: readonly Tag[]) {
+  // What the member has not touched follows `saved`, which may be refreshed after the form opens.
+  const [inFields, inLists] = partition(saved, ({ kind }) => TAGS_PER_SONG[kind] === 1);
+  const [added = inLists, setAdded] = useState<Tag[]>();
+  const [typed, setTyped] = useState<Partial<Record<TagKind, string>>>({});
+  /** A year is wrong until its last digit, so the field being typed in shows no problem. */
+  const [typingIn, setTypingIn] = useState<TagKind>();
+
+  const textOf = (kind: TagKind) => typed[kind] ?? tagsOfKind(inFields, kind)[0]?.value ?? '';
+  const typedTags = TAG_KINDS.map((kind) => tidyTag({ kind, value: textOf(kind) }));
+  const { tags, problems } = reviewTagsToday([...added, ...typedTags.filter(({ value }) => value)]);
+
+  function type(kind: TagKind, text: string) {
+    setTyped({ ...typed, [kind]: text });
+    setTypingIn(kind);
+  }
+  /** Shows every problem, and tells whether there is none. */
+  function check() {
+    setTypingIn(undefined);
+    return problems.length === 0;
+  }
+  /** A tag that breaks a limit stays in its field, under the reason. */
+  function add(tag: Tag) {
+    const next = reviewTagsToday([...added, tag]);
+    const fits = next.problems.length === 0;
+    if (fits) setAdded(next.tags);
+    setTyped({ ...typed, [tag.kind]: fits ? '' : tag.value });
+    setTypingIn(undefined);
+  }
+  const remove = (tag: Tag) => setAdded(differenceBy(added, [tag], tagKey));
+  const problemOf = (kind: TagKind) => problems.find((problem) => problem.kind === kind && kind !== typingIn);
+
+  return { tags, added, textOf, problemOf, type, add, remove, check };
+}
+
+export type TagForm = ReturnType<typeof useTagForm>;

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '@/components/basics/Words';
+import { TextButton } from '@/components/controls/TextButton';
+import { GAP } from '@/constants/look';
+import { useSubmit } from '@/hooks/useSubmit';
+import { send } from '@/services/server';
+import { announce } from '@/store/noticeStore';
+import type { Sent } from '@domain/calls/call';
+import { listSongs, SONGS_PER_TAGGING, type ListedSong } from '@domain/calls/songs';
+import type { SongSelection } from './useSongSelection';
+
+type SongFilter = Sent<typeof listSongs>;
+
+async function everyPage(filter: SongFilter): Promise<ListedSong[]> {
+  const { items, nextCursor: cursor } = await send(listSongs, filter);
+  return cursor ? [...items, ...(await everyPage({ ...filter, cursor }))] : items;
+}
+
+interface RepertoireCountProps {
+  total: number;
+  filter: SongFilter;
+  selection: SongSelection;
+}
+
+/** How many songs the filter finds, and the way to select among them. */
+export function RepertoireCount({ total, filter, selection }: RepertoireCountProps) {
+  const { t } = useTranslation();
+  const finding = useSubmit(everyPage, { isReadOnly: true, onDone: selection.include });
+
+  function handleSelectAll() {
+    if (total <= SONGS_PER_TAGGING) finding.submit(filter);
+    else announce({ kind: 'failed', message: t('tooManySelected', { limit: SONGS_PER_TAGGING }) });
+  }
+  return (
+    <View style={styles.line}>
+      <Words aria-live="polite" variant="overline" tone="muted" style={styles.count}>
+        {t('facetSongs', { count: total })}
+      </Words>
+      {selection.songs ? (
+        <TextButton label={t('selectAllSongs')} disabled={finding.isPending} onPress={handleSelectAll} />
+      ) : (
+        <TextButton label={t('selectSongs')} onPress={selection.start} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: GAP, marginBottom: -GAP },
+  count: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import { differenceBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '@/components/basics/Words';
+import { FieldError } from '@/components/controls/Field';
+import { PillButton } from '@/components/controls/PillButton';
+import { Sheet } from '@/components/sheets/Sheet';
+import { TagFields } from '@/components/songs/TagFields';
+import { tagProblemText } from '@/components/songs/words';
+import { useSubmit } from '@/hooks/useSubmit';
+import { reviewTagsToday, useTagForm } from '@/hooks/useTagForm';
+import { send } from '@/services/server';
+import { announce } from '@/store/noticeStore';
+import { SONGS_PER_TAGGING, tagSongs, type ListedSong } from '@domain/calls/songs';
+import { tagKey, withTags, type Tag } from '@domain/tags';
+import { TagsToRemove } from './TagsToRemove';
+
+/** The first song that the change would take past a limit. */
+function firstOverfull(songs: ListedSong[], add: Tag[], remove: Tag[]) {
+  for (const { title, tags } of songs) {
+    const [problem] = reviewTagsToday(withTags(differenceBy(tags, remove, tagKey), add)).problems;
+    if (problem) return { title, problem };
+  }
+}
+
+/** The buttons under a selection, and the sheet that tags all of its songs in one step. */
+export function TagSelected({ songs, onEnd }: { songs: ListedSong[]; onEnd: () => void }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const [remove, setRemove] = useState<Tag[]>([]);
+  const [overfull, setOverfull] = useState<ReturnType<typeof firstOverfull>>();
+  const form = useTagForm([]);
+  const count = songs.length;
+  const isTooMany = count > SONGS_PER_TAGGING;
+  const tagging = useSubmit(
+    () => send(tagSongs, { songIds: songs.map(({ id }) => id), add: form.tags, remove }),
+    {
+      onDone() {
+        announce({ kind: 'done', message: t('songsTagged', { count }) });
+        onEnd();
+      },
+    },
+  );
+
+  function handleApply() {
+    const isValid = form.check();
+    const found = isValid ? firstOverfull(songs, form.tags, remove) : undefined;
+    setOverfull(found);
+    if (isValid && !found) tagging.submit();
+  }
+  return (
+    <>
+      {isTooMany && <FieldError message={t('tooManySelected', { limit: SONGS_PER_TAGGING })} />}
+      <View style={styles.buttons}>
+        <PillButton kind="quiet" label={t('cancel')} onPress={onEnd} />
+        <PillButton
+          label={count === 0 ? t('selectToTag') : t('tagSongs', { count })}
+          disabled={count === 0 || isTooMany}
+          onPress={() => setOpen(true)}
+          style={styles.main}
+        />
+      </View>
+      <Sheet title={t('tagSongs', { count })} isOpen={isOpen} onClose={() => setOpen(false)}>
+        <Words variant="small" tone="muted">
+          {t('tagSongsHint')}
+        </Words>
+        <TagFields form={form} />
+        <TagsToRemove songs={songs} chosen={remove} onChange={setRemove} />
+        {overfull && <FieldError message={`${overfull.title}: ${tagProblemText(t, overfull.problem)}`} />}
+        <PillButton
+          label={t('apply')}
+          disabled={form.tags.length + remove.length === 0}
+          isBusy={tagging.isPending}
+          onPress={handleApply}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: 8 },
+  main: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Callout } from '@/components/basics/Callout';
+import { Card } from '@/components/basics/Card';
+import { Divided } from '@/components/basics/Divided';
+import { FactRow } from '@/components/rows/FactRow';
+import type { SongDetail } from '@domain/calls/songs';
+import { writeDuration } from '@domain/duration';
+import type { Locale } from '@domain/locales';
+import { songLanguageName } from '@domain/songLanguages';
+
+export function SongFacts({ song }: { song: SongDetail }) {
+  const { t, i18n } = useTranslation();
+  const { durationSec, language, can } = song;
+  const facts = [
+    [t('altTitle'), song.altTitle],
+    ['ISWC', song.iswc],
+    [t('workCode'), song.workCode],
+    ['ISRC', song.isrcs.join('\n')],
+    [t('duration'), durationSec === null ? null : writeDuration(durationSec)],
+    [t('songLanguage'), language && songLanguageName(language, i18n.language as Locale)],
+    [t('facetGenre'), song.genre],
+  ] as const;
+  return (
+    <Card heading={t('songFacts')}>
+      <Divided>
+        {facts.map(([label, value]) => (value ? <FactRow key={label} label={label} value={value} /> : null))}
+      </Divided>
+      {!can.edit && (
+        <Callout
+          icon="lock-closed"
+          tone="muted"
+          text={t(can.tag ? 'songReadOnly' : 'songReadOnlyUnsigned')}
+        />
+      )}
+    </Card>
+  );
+}

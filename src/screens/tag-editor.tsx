@@ -1,0 +1,55 @@
+import { xorBy } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/basics/Card';
+import { SongTile } from '@/components/basics/Tile';
+import { PillButton } from '@/components/controls/PillButton';
+import { AnswerPage, ScrollPage } from '@/components/page/ScrollPage';
+import { RowCard } from '@/components/rows/Row';
+import { LeaveGuard } from '@/components/sheets/LeaveGuard';
+import { TagFields } from '@/components/songs/TagFields';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useTagForm } from '@/hooks/useTagForm';
+import { send } from '@/services/server';
+import { songTint } from '@/utils/colour';
+import { getSong, setSongTags, type SongDetail } from '@domain/calls/songs';
+import { tagLabel } from '@domain/tags';
+
+function TagEditor({ song: { id, title, tags } }: { song: SongDetail }) {
+  const { t } = useTranslation();
+  const form = useTagForm(tags);
+  const [isSaved, setSaved] = useState(false);
+  const saving = useSubmit(() => send(setSongTags, { id, tags: form.tags }), {
+    onDone() {
+      setSaved(true);
+      router.dismissTo(`/song/${id}`);
+    },
+  });
+  const isChanged = xorBy(form.tags, tags, tagLabel).length > 0;
+  const save = (
+    <PillButton label={t('save')} isBusy={saving.isPending} onPress={() => form.check() && saving.submit()} />
+  );
+  return (
+    <ScrollPage isSingleColumn title={t('editTags')} tint={songTint(id)} footer={save}>
+      <RowCard leading={<SongTile songId={id} title={title} />} title={title} subtitle={t('tagsAreYours')} />
+      <Card>
+        <TagFields form={form} />
+      </Card>
+      <LeaveGuard isActive={isChanged && !saving.isPending && !isSaved} />
+    </ScrollPage>
+  );
+}
+
+export function TagEditorScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const loaded = useAnswer(getSong, { id });
+  if (loaded.data) return <TagEditor song={loaded.data} />;
+  return (
+    <AnswerPage isSingleColumn title={t('editTags')} loaded={loaded}>
+      {() => null}
+    </AnswerPage>
+  );
+}
