@@ -30,10 +30,38 @@ const nodeProject = (displayName, testMatch) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${SERVER_MODULES.join('|')})/)`],
 });
 
+const APP_MODULES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'sonner-native',
+  'firebase',
+  '@firebase',
+  '@formatjs',
+];
+
+const phoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
+  moduleNameMapper,
+  modulePathIgnorePatterns: ['<rootDir>/.local'],
+  setupFiles: ['<rootDir>/test/support/phoneSetup.js'],
+  transform: {
+    '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', platform } }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${APP_MODULES.join('|')})`],
+});
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
     nodeProject('unit', ['<rootDir>/{domain,functions,office}/**/__tests__/*.test.ts']),
+    phoneProject('ios'),
+    phoneProject('android'),
     nodeProject('backend', ['<rootDir>/test/{api,rules,office,faults}/*.test.ts']),
   ],
 };

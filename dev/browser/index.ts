@@ -4,14 +4,19 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { TextInput } from 'react-native';
 import { launch } from '@/launch';
 import { LOCAL_SETTINGS } from '../local';
+import { watchBrowserConnection } from './browserConnection';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { BrowserPdfView } from './BrowserPdfView';
+import { simulatedBiometrics } from './simulatedBiometrics';
 
 launch({
   settings: LOCAL_SETTINGS,
   device: {
     authPersistence: browserLocalPersistence,
+    biometrics: simulatedBiometrics,
+    hideInAppSwitcher: () => Promise.resolve(),
+    watchConnection: watchBrowserConnection,
     files: browserFiles,
     PdfView: BrowserPdfView,
     DatePicker: BrowserDatePicker,

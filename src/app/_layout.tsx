@@ -3,29 +3,28 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Providers } from '@/components/shell/Providers';
 import { useTypefaces } from '@/hooks/useTypefaces';
+import { Doorway } from '@/screens/doorway';
 import { NotSetUpScreen } from '@/screens/not-set-up';
 import { faultySettings } from '@/services/handedIn';
-import { watchConnection } from '@/services/queries';
-import { useSessionStore, watchSession } from '@/store/sessionStore';
+import { startUp } from '@/store/startUp';
+
+export { BreakdownScreen as ErrorBoundary } from '@/screens/breakdown';
+
+const OPEN_ROUTES = ['set-password'];
 
 function GuardedStack() {
-  const phase = useSessionStore((session) => session.phase);
-  useEffect(() => watchSession(), []);
-  useEffect(() => watchConnection(), []);
-  if (phase === 'starting') return null;
+  useEffect(() => void startUp(), []);
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={phase === 'open'}>
-        <Stack.Screen name="(member)" />
-      </Stack.Protected>
-      <Stack.Protected guard={phase !== 'open'}>
-        <Stack.Screen name="sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <Stack
+      screenOptions={{ headerShown: false, animation: 'none' }}
+      screenLayout={({ route, children }) =>
+        OPEN_ROUTES.includes(route.name) ? children : <Doorway>{children}</Doorway>
+      }
+    />
   );
 }
 
-export default function RootLayout() {
+export default function SongtallyLayout() {
   const isReady = useTypefaces();
   useEffect(() => {
     if (isReady) hideSplash();

@@ -26,9 +26,23 @@ const LIGHT: typeof DARK = {
   loss: '#B91C1C',
 };
 
+const ON_BRAND: typeof DARK = {
+  page: '#5B3FD6',
+  card: '#311D88',
+  well: '#311D88',
+  text: '#FFFFFF',
+  muted: '#E4DEFF',
+  accent: '#FFFFFF',
+  onAccent: '#3F27A8',
+  gain: '#B9F6CE',
+  waiting: '#FFE3A3',
+  loss: '#FFDADA',
+};
+
 export const PALETTES = {
   dark: { ...DARK, scheme: 'dark', wash: 0.15 },
   light: { ...LIGHT, scheme: 'light', wash: 0.1 },
+  brand: { ...ON_BRAND, scheme: 'dark', wash: 0 },
 } as const;
 
 /** The colours that text and icons may have. */

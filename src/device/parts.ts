@@ -2,6 +2,7 @@ import type { Persistence } from 'firebase/auth';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { FileAnswer } from '@domain/calls/call';
+import type { Biometrics } from './biometrics';
 
 export interface SavedFile {
   uri: string;
@@ -36,6 +37,10 @@ export interface DatePickerProps {
 /** What only a phone has. An entry point hands in the real parts or stand-ins. */
 export interface DeviceParts {
   authPersistence: Persistence;
+  biometrics: Biometrics;
+  hideInAppSwitcher: () => Promise<void>;
+  /** Tells at once, and on every change. */
+  watchConnection: (onChange: (isConnected: boolean) => void) => void;
   files: Files;
   PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -26,7 +26,9 @@ const isRecent = (fetchedAt: number) => Date.now() - fetchedAt < RECENT_MS;
 export function useLoaded<Data>(query: QueryObserverResult<Data>): Loaded<Data> {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { data, error, dataUpdatedAt, isFetching } = query;
+  const { error, dataUpdatedAt, isFetching } = query;
+  // What is no longer the member's does not stay on show.
+  const data = failureCodeOf(error) === 'not_found' ? undefined : query.data;
   const refresh = () => query.refetch({ cancelRefetch: false });
 
   const handleFocus = useEffectEvent(() => query.isStale && void refresh());
@@ -37,8 +39,8 @@ export function useLoaded<Data>(query: QueryObserverResult<Data>): Loaded<Data> 
   const handleError = useEffectEvent((code: FailureCode) => announceFailure(code, () => void refresh()));
   useEffect(() => {
     const code = failureCodeOf(error);
-    if (error && isFocused && !isFetching && isPassing(code)) return handleError(code);
-  }, [error, isFocused, isFetching]);
+    if (error && isOnline && isFocused && !isFetching && isPassing(code)) return handleError(code);
+  }, [error, isOnline, isFocused, isFetching]);
 
   const failure = !isOnline ? 'offline' : error && !isFetching ? failureCodeOf(error) : null;
   const mayBeOutdated = failure !== null || (isFetching && !isRecent(dataUpdatedAt));

@@ -21,14 +21,21 @@ export interface Paged<Page> extends Loaded<Page> {
   loadMore: () => void;
 }
 
-/** A paged list. Its first page is kept on the device. */
-export function usePages<C extends Call<z.ZodType, z.ZodType<AnyPage>>>(call: C, input: Sent<C> & object) {
+/** A paged list. Its first page is kept on the device, unless it is as fleeting as a search. */
+export function usePages<C extends Call<z.ZodType, z.ZodType<AnyPage>>>(
+  call: C,
+  input: Sent<C> & object,
+  { isSaved = true } = {},
+) {
   const { path } = toRequest(call, input);
   const saved = once(() => savedAnswer(path, call.output));
   const query = useInfiniteQuery({
     queryKey: ['pages', path],
     queryFn: ({ pageParam: cursor }): Promise<AnyPage> =>
-      cursor ? send(call, { ...input, cursor }) : fetchAndSave(path, () => send(call, input)),
+      cursor || !isSaved
+        ? send(call, { ...input, cursor: cursor || undefined })
+        : fetchAndSave(path, () => send(call, input)),
+    ...(!isSaved && { gcTime: 0 }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     initialData() {

@@ -6,10 +6,17 @@ export async function submitSignIn(page, { email, password }) {
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
+/** The offer follows a member's first sign-in on a device. */
+export async function declineBiometrics(page) {
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 /** Signs in through the form, and then opens `path` where one is given. */
 export async function signIn(page, member, path?) {
   await page.goto('/');
   await submitSignIn(page, member);
+  await declineBiometrics(page);
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
   if (path) await page.goto(path);
 }

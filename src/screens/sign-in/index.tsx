@@ -1,21 +1,30 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { PillButton } from '@/components/controls/PillButton';
-import { TextField } from '@/components/controls/TextField';
-import { ScrollPage } from '@/components/page/ScrollPage';
-import { useSubmit } from '@/hooks/useSubmit';
-import { signInWithPassword } from '@/services/auth';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useSessionStore } from '@/store/sessionStore';
+import { BiometricGate } from './BiometricGate';
+import { ForgottenPassword } from './ForgottenPassword';
+import { NotAMember } from './NotAMember';
+import { PasswordForm } from './PasswordForm';
 
+/** Every way in: the gate while it is locked, otherwise the password. */
 export function SignInScreen() {
-  const { t } = useTranslation();
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
-  const { submit, isPending } = useSubmit(signInWithPassword, { isReadOnly: true });
+  const isLocked = useSessionStore((session) => session.phase === 'locked');
+  const [email, setEmail] = useState(useSessionStore((session) => session.account?.email ?? ''));
+  const [step, setStep] = useState<'gate' | 'password' | 'forgotten' | 'notAMember'>('gate');
+  const handlePassword = () => setStep('password');
+  useAndroidBack(step === 'forgotten' || step === 'notAMember', handlePassword);
+
+  if (step === 'gate' && isLocked) return <BiometricGate onPassword={handlePassword} />;
+  if (step === 'forgotten')
+    return <ForgottenPassword email={email} onEmailChange={setEmail} onBack={handlePassword} />;
+  if (step === 'notAMember') return <NotAMember email={email.trim()} onBack={handlePassword} />;
   return (
-    <ScrollPage isTab isSingleColumn title="Songtally">
-      <TextField label={t('email')} value={email} onChangeText={setEmail} />
-      <TextField label={t('password')} value={password} onChangeText={setPassword} secureTextEntry />
-      <PillButton label={t('signIn')} isBusy={isPending} onPress={() => submit(email, password)} />
-    </ScrollPage>
+    <PasswordForm
+      email={email}
+      onEmailChange={setEmail}
+      onForgotten={() => setStep('forgotten')}
+      onNotAMember={() => setStep('notAMember')}
+      onBiometrics={isLocked ? () => setStep('gate') : undefined}
+    />
   );
 }

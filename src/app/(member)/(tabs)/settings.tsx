@@ -1,5 +1,5 @@
-import { SettingsScreen } from '@/screens/settings';
+import { MemberSettingsScreen } from '@/screens/settings';
 
 export default function SettingsRoute() {
-  return <SettingsScreen />;
+  return <MemberSettingsScreen />;
 }

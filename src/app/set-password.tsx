@@ -1,0 +1,5 @@
+import { SetPasswordScreen } from '@/screens/set-password';
+
+export default function SetPasswordRoute() {
+  return <SetPasswordScreen />;
+}

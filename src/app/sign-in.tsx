@@ -1,5 +1,0 @@
-import { SignInScreen } from '@/screens/sign-in';
-
-export default function SignInRoute() {
-  return <SignInScreen />;
-}

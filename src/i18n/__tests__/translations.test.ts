@@ -1,0 +1,62 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { countBy, uniq } from 'es-toolkit';
+import { LOCALES } from '@domain/locales';
+import { TRANSLATIONS } from '../translations';
+
+// A key that the code uses and English lacks is a type error. These check the rest.
+
+const PLURAL_SUFFIX = /_(zero|one|many|other)$/;
+
+const { en } = TRANSLATIONS;
+const stemOf = (key) => key.replace(PLURAL_SUFFIX, '');
+const stemsIn = (texts) => uniq(Object.keys(texts).map(stemOf)).sort();
+const pluralStems = uniq(
+  Object.keys(en)
+    .filter((key) => PLURAL_SUFFIX.test(key))
+    .map(stemOf),
+);
+
+/** A singular may spell its count out. */
+const placeholdersIn = (key, text) =>
+  uniq(text.match(/{{.*?}}/g) ?? [])
+    .filter((placeholder) => !/_(zero|one)$/.test(key) || !placeholder.startsWith('{{count'))
+    .sort();
+
+test('every key is used', () => {
+  const source = readdirSync('src', { recursive: true })
+    .filter((file) => /\.tsx?$/.test(file) && !file.includes('__tests__'))
+    .map((file) => readFileSync(`src/${file}`, 'utf8'))
+    .join('');
+  expect(stemsIn(en).filter((stem) => !new RegExp(`['"]${stem}['"]`).test(source))).toEqual([]);
+});
+
+describe.each(LOCALES)('%s', (locale) => {
+  const texts = TRANSLATIONS[locale];
+
+  test('has the same keys as English, none of them blank', () => {
+    expect(stemsIn(texts)).toEqual(stemsIn(en));
+    expect(Object.keys(texts).filter((key) => texts[key].trim() === '')).toEqual([]);
+  });
+
+  test('has each key in one file', () => {
+    const folder = `src/i18n/locales/${locale}`;
+    const keys = readdirSync(folder).flatMap((file) =>
+      Object.keys(JSON.parse(readFileSync(`${folder}/${file}`))),
+    );
+    const uses = countBy(keys, String);
+    expect(uniq(keys).filter((key) => uses[key] > 1 || !(key in texts))).toEqual([]);
+  });
+
+  test('has the singular and plural of whatever is counted', () => {
+    const wanted = pluralStems.flatMap((stem) => [`${stem}_one`, `${stem}_other`]);
+    expect(wanted.filter((key) => !(key in texts))).toEqual([]);
+  });
+
+  test('has the same placeholders as English', () => {
+    const differing = Object.keys(texts).filter((key) => {
+      const english = en[key] ?? en[`${stemOf(key)}_other`] ?? '';
+      return placeholdersIn(key, texts[key]).join() !== placeholdersIn(key, english).join();
+    });
+    expect(differing).toEqual([]);
+  });
+});

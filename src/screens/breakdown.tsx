@@ -1,0 +1,35 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { PillButton } from '@/components/controls/PillButton';
+import { EmptyNotice } from '@/components/page/EmptyNotice';
+import { usePalette } from '@/hooks/usePalette';
+import { queryClient } from '@/services/queries';
+import { dropSavedAnswers } from '@/services/savedAnswers';
+
+/** Takes the place of the whole app after a render error, so it relies on none of its providers. */
+export function BreakdownScreen({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+
+  function handleRestart() {
+    // A saved answer may be the cause, and would break the screen again before a new one could come.
+    dropSavedAnswers();
+    queryClient.clear();
+    void retry();
+  }
+  return (
+    <ScrollView
+      role="main"
+      style={{ backgroundColor: usePalette().page }}
+      contentContainerStyle={styles.content}
+    >
+      <EmptyNotice icon="warning" title={t('breakdown')} text={t('breakdownHint')}>
+        <PillButton icon="refresh" label={t('breakdownRestart')} onPress={handleRestart} />
+      </EmptyNotice>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+});
