@@ -22,8 +22,6 @@ export type CurrencyIncome = z.infer<typeof currencyIncomeSchema>;
 const incomeSchema = z.object({
   from: z.string(),
   to: z.string(),
-  /** The member's first payment ever, whatever the period. */
-  firstPaidAt: z.string().nullable(),
   currencies: z.array(currencyIncomeSchema),
 });
 export type Income = z.infer<typeof incomeSchema>;

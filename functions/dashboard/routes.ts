@@ -2,7 +2,7 @@ import { getDashboard, type Dashboard } from '@domain/calls/dashboard';
 import { today } from '../backend';
 import { waitingDocumentCount } from '../documents/waiting';
 import type { MemberContext } from '../http/callers';
-import { remembered } from '../http/remembered';
+import { rememberAnswer } from '../http/remembered';
 import { route } from '../http/route';
 import { balanceOf } from '../payments/balance';
 import { toLedgerQuery } from '../usages/filter';
@@ -11,9 +11,7 @@ import { topSongsOf } from './topSongs';
 
 const LATEST_USAGES = 3;
 
-type Figures = Omit<Dashboard, 'waitingDocumentCount'>;
-
-async function workOutFigures(context: MemberContext): Promise<Figures> {
+async function workOutFigures(context: MemberContext) {
   const everything = await toLedgerQuery(context, {});
   const [topSongs, latest] = await Promise.all([
     topSongsOf(context, everything),
@@ -24,12 +22,10 @@ async function workOutFigures(context: MemberContext): Promise<Figures> {
   return { nextPayment: next, ...balance, ...topSongs, latestUsages: latest.items, songCount };
 }
 
-const rememberedFigures = remembered({ call: getDashboard, handle: workOutFigures }).handle;
-
 /** Documents change without the ledger or the repertoire, so they are counted afresh each time. */
 async function dashboard(context: MemberContext): Promise<Dashboard> {
   const [figures, waiting] = await Promise.all([
-    rememberedFigures(context, null as never) as Promise<Figures>,
+    rememberAnswer(context, getDashboard.path, () => workOutFigures(context)),
     waitingDocumentCount(context, context.member.id),
   ]);
   return { ...figures, waitingDocumentCount: waiting };

@@ -21,7 +21,6 @@ export async function incomeSummary(context: MemberContext, { from, to }: Period
   return {
     from,
     to,
-    firstPaidAt: paid[0]?.paidAt ?? null,
     currencies: byCurrency(inPeriod).map(([currency, payments]) => ({
       currency,
       grossCents: sumExactly(payments.map(grossOf)),

@@ -1,0 +1,5 @@
+import { IncomeScreen } from '@/screens/income';
+
+export default function IncomeRoute() {
+  return <IncomeScreen />;
+}

@@ -1,0 +1,5 @@
+import { PaymentAdviceScreen } from '@/screens/payment-advice';
+
+export default function PaymentAdviceRoute() {
+  return <PaymentAdviceScreen />;
+}

@@ -1,0 +1,5 @@
+import { StatementScreen } from '@/screens/statement';
+
+export default function StatementRoute() {
+  return <StatementScreen />;
+}

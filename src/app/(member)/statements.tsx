@@ -1,0 +1,5 @@
+import { StatementsScreen } from '@/screens/statements';
+
+export default function StatementsRoute() {
+  return <StatementsScreen />;
+}
