@@ -87,6 +87,12 @@ export async function schedule(context: OfficeContext, order: Order) {
         `Payment ${order.ref} is ${previous.state}, so it can no longer be replaced.`,
       );
     }
+    if (previous && !order.replace) {
+      throw new Refusal(
+        'conflict',
+        `Payment ${order.ref} exists with other terms. Use --replace to replace it.`,
+      );
+    }
     const others = ledger.payments.filter((other) => other !== previous);
     requireSchedulable(payment, others);
 

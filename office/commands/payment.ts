@@ -1,16 +1,17 @@
 import { Option, type Command, type CommandUnknownOpts } from '@commander-js/extra-typings';
+import { dateSchema, referenceSchema } from '@domain/calls/fields';
 import { listMemberPayments } from '@domain/calls/office/payments';
 import type { PaymentMove } from '@domain/payments';
 import { Refusal } from '@domain/refusal';
 import type { OfficeClient } from '../client';
-import { addCommand, memberOption } from '../command';
+import { addCommand, checkedBy, memberOption } from '../command';
 import { moneyText, printResult, tableOf } from '../output';
 import { movePayments } from '../payments/move';
 import { withReadingOptions } from '../reading/options';
 
 const MOVES: { move: PaymentMove; summary: string; example: string }[] = [
-  { move: 'process', summary: 'Mark a scheduled payment as sent to the bank.', example: '--all-members' },
-  { move: 'pay', summary: 'Mark a processing payment as paid.', example: '--all-members --on 2026-06-15' },
+  { move: 'process', summary: 'Mark a scheduled payment as sent to the bank.', example: '--all' },
+  { move: 'pay', summary: 'Mark a processing payment as paid.', example: '--all --on 2026-06-15' },
   {
     move: 'fail',
     summary: 'Mark a processing payment as failed. Its statements can be scheduled again.',
@@ -27,12 +28,11 @@ const addChangeCommand = (
 ) =>
   addCommand(group, name, { ...help, example: `payment ${name} --ref PAY-2026-Q1 ${help.example}` })
     .addOption(memberOption())
-    .addOption(new Option('--all-members', 'every member of the distribution').conflicts('member'))
-    .requiredOption('--ref <ref>', "the payment's reference")
+    .addOption(new Option('--all', 'every member of the distribution').conflicts('member'))
+    .requiredOption('--ref <ref>', "the payment's reference", checkedBy(referenceSchema))
     .hook('preAction', (command) => {
-      const { member, allMembers } = command.opts();
-      if (!member && !allMembers)
-        throw new Refusal('invalid', 'Give --member, or --all-members for a distribution.');
+      const { member, all } = command.opts();
+      if (!member && !all) throw new Refusal('invalid', 'Give --member, or --all for a distribution.');
     });
 
 export function addPaymentCommands(program: Command, office: OfficeClient) {
@@ -45,10 +45,11 @@ export function addPaymentCommands(program: Command, office: OfficeClient) {
         '--member writer@example.org --due 2026-06-15 --statement 2026-Q1 --adjust="-12.50:Withholding tax"',
     }),
   )
-    .requiredOption('--due <date>', 'when it is to be paid, such as 2026-06-15')
+    .requiredOption('--due <date>', 'when it is to be paid, such as 2026-06-15', checkedBy(dateSchema))
     .requiredOption('--statement <ref...>', 'the statements that it pays')
     .option('--adjust <amount:reason...>', 'a deduction (below zero) or an addition, for each payment')
     .option('--adjustments <file>', 'a file with the columns member, amount and reason')
+    .option('--replace', 'let a distribution replace payments that are scheduled on other terms')
     .action(async (options) => {
       const { schedulePayments } = await import('../payments/schedule');
       await schedulePayments(office, options);
@@ -56,7 +57,7 @@ export function addPaymentCommands(program: Command, office: OfficeClient) {
 
   for (const { move, ...help } of MOVES) {
     addChangeCommand(group, move, help)
-      .option('--on <date>', 'the day that it happened (default: today)')
+      .option('--on <date>', 'the day that it happened (default: today)', checkedBy(dateSchema))
       .option(
         '--reason <text>',
         move === 'fail' ? 'why, as the member will read it' : 'why, for the audit trail',

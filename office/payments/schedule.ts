@@ -1,5 +1,4 @@
 import { groupBy, uniq } from 'es-toolkit';
-import { dateSchema } from '@domain/calls/fields';
 import { schedulePayment } from '@domain/calls/office/payments';
 import { listStatements, type PublishedStatement } from '@domain/calls/office/statements';
 import { isPayable, netOf } from '@domain/payments';
@@ -20,6 +19,7 @@ interface ScheduleOptions extends ReadingOptions {
   statement: string[];
   adjust?: string[];
   adjustments?: string;
+  replace?: boolean;
   dryRun?: boolean;
   json?: boolean;
 }
@@ -33,9 +33,7 @@ async function statementsToPay(office: OfficeClient, { member, ...options }: Sch
       throw new Refusal('not_found', `${member ? `${member} has no` : 'No member has a'} statement ${ref}.`);
     named = named.concat(found);
   }
-  const free = named.filter(
-    ({ paymentRef }) => member || !paymentRef || paymentRef === tidyText(options.ref),
-  );
+  const free = named.filter(({ paymentRef }) => member || !paymentRef || paymentRef === options.ref);
   if (free.length === 0)
     throw new Refusal('conflict', 'All of these statements are already in other payments.');
   return free;
@@ -58,9 +56,8 @@ async function planPayments(office: OfficeClient, options: ScheduleOptions) {
 
 export async function schedulePayments(office: OfficeClient, options: ScheduleOptions) {
   const { ref, due: dueDate, dryRun } = options;
-  const { error } = dateSchema.safeParse(dueDate);
-  if (error) throw new Refusal('invalid', `--due ${error.issues[0]?.message}.`);
-
+  // A run that is meant to finish an interrupted one must not, by a slip, rewrite all that came before.
+  const replace = options.replace ?? options.member !== undefined;
   const plans = await planPayments(office, options);
   const send = ({ member, statements, adjustments }: (typeof plans)[number]) => {
     const statementRefs = statements.map((statement) => statement.ref);
@@ -70,6 +67,7 @@ export async function schedulePayments(office: OfficeClient, options: ScheduleOp
       dueDate,
       statementRefs,
       adjustments,
+      replace,
       dryRun,
     });
   };

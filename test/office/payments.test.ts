@@ -40,7 +40,7 @@ test('an order that is unclear is refused with its cause', async () => {
   const member = await memberWithStatements({ A: 2000 });
   const order = ['payment', 'schedule', '--ref', 'P', '--due', '2100-03-31', '--statement', 'A'];
   const unclear = {
-    '--all-members': [],
+    '--all': [],
     '--decimal': ['--member', member.email, '--adjust=-1,234:Tax'],
     'more decimals than EUR': ['--member', member.email, '--adjust=-0.005:Tax'],
     "payment's currency": ['--member', member.email, '--adjust=-$5:Tax'],
@@ -63,7 +63,7 @@ test('a distribution is scheduled and paid in one command each, and a second run
     memberWithStatements({ [quarter]: -5 }),
     memberWithStatements({ [quarter]: [900, 'JPY'] }),
   ]);
-  const key = ['--all-members', '--ref', ref];
+  const key = ['--all', '--ref', ref];
   const order = (...lines) => {
     const file = temporaryFile('tax.csv', ['Member;Amount;Reason', ...lines].join('\n'));
     return [
@@ -104,6 +104,9 @@ test('a distribution is scheduled and paid in one command each, and a second run
     [yen.email]: 'scheduled',
   });
 
+  const taxForgotten = await runOfficeCommand(...order(...lines.slice(1)));
+  expect(taxForgotten).toMatchObject({ ok: false, stderr: expect.stringContaining('--replace') });
+
   await move(early, ref, 'process');
   await move(early, ref, 'fail');
   await move(yen, ref, 'process');
@@ -130,7 +133,7 @@ test('a distribution takes in the earlier statements that still wait, and can be
     memberWithStatements({ [earlier]: -5, [later]: 20 }),
   ]);
   await schedule(settled, 'P', [earlier]);
-  const key = ['--all-members', '--ref', ref];
+  const key = ['--all', '--ref', ref];
   await officeJson(
     'payment',
     'schedule',

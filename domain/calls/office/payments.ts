@@ -35,7 +35,6 @@ const newAdjustmentSchema = z.object({
 const atMost = (things: 'statements' | 'adjustments') =>
   [PAYMENT_LIMITS[things], `a payment can have at most ${PAYMENT_LIMITS[things]} ${things}`] as const;
 
-/** Under the reference of a payment that is still scheduled, it replaces that one. */
 export const schedulePayment = defineCall({
   method: 'POST',
   path: '/members/:member/payments',
@@ -50,6 +49,8 @@ export const schedulePayment = defineCall({
       .array(newAdjustmentSchema)
       .max(...atMost('adjustments'))
       .default([]),
+    /** Whether it may replace a payment with this reference that is still scheduled. */
+    replace: z.boolean().default(true),
     /** Answers or refuses as it would, and changes nothing. */
     dryRun: z.boolean().default(false),
   }),
