@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { defineCall } from './call';
-import { moneySchema, noFields } from './fields';
+import { noFields } from './fields';
 import { balanceSchema, paymentSchema } from './payments';
+import { rankedSchema } from './reports';
 import { usageSchema } from './usages';
 
 const dashboardSchema = balanceSchema.extend({
   nextPayment: paymentSchema.nullable(),
   /** The three that earned most in each currency, the member's usual currency first. */
-  topSongs: z.array(moneySchema.extend({ songId: z.string(), title: z.string() })),
+  topSongs: z.array(rankedSchema.extend({ currency: z.string() })),
   /** The twelve months up to the latest usage. */
   topSongsPeriod: z.object({ from: z.string(), to: z.string() }).nullable(),
   latestUsages: z.array(usageSchema),

@@ -21,9 +21,7 @@ export async function topSongsOf(
   const query = { ...everything, range: periodStamps(period) };
   const rankings = byCurrency(query.statements).map(async ([currency]) => {
     const { rank, print } = await openRankings(context, query, currency);
-    return rank('song', TOP)
-      .map(print)
-      .map(({ songId, title, amountCents }) => ({ songId: songId!, title: title!, currency, amountCents }));
+    return rank('song', TOP).map((song) => ({ ...print(song), currency }));
   });
   return { topSongs: (await Promise.all(rankings)).flat(), topSongsPeriod: period };
 }

@@ -10,7 +10,7 @@ import { toLedgerQuery } from '../usages/filter';
 import { usageTotals } from '../usages/totals';
 import { describePayment, paymentHolding, paymentsByStatement, statementFacts } from './payment';
 
-const TOP = 10;
+const TOP = 5;
 
 export async function ownStatements(
   context: MemberContext,

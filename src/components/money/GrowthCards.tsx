@@ -1,11 +1,9 @@
-import { round } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '@/constants/look';
 import { useFormats } from '@/hooks/useFormats';
 import { yearOf } from '@domain/calendar';
 import type { Balance, Growth } from '@domain/calls/payments';
-import { withSign } from '@domain/formats';
 import { Card } from '../basics/Card';
 import { Words } from '../basics/Words';
 import { BigFigure } from '../figures/BigFigure';
@@ -15,15 +13,10 @@ import { FactRow } from '../rows/FactRow';
 function GrowthFigure({ percent }: Pick<Growth, 'percent'>) {
   const { t } = useTranslation();
   const formats = useFormats();
-  // `|| 0` keeps a tiny fall from printing as −0%.
-  const rounded = round(percent ?? 0, 1) || 0;
-  const tone = rounded > 0 ? 'gain' : rounded < 0 ? 'loss' : 'accent';
+  const tone = !percent ? 'accent' : percent > 0 ? 'gain' : 'loss';
   return (
     <View accessible>
-      <BigFigure
-        text={percent === null ? t('growthNew') : withSign(rounded, formats.percent(rounded))}
-        tone={tone}
-      />
+      <BigFigure text={percent === null ? t('newSinceLastYear') : formats.growth(percent)} tone={tone} />
       <Words variant="small" tone="muted">
         {t(percent === null ? 'growthNewHint' : 'growthAgainstLastYear')}
       </Words>

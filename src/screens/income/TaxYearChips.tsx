@@ -31,7 +31,7 @@ export function TaxYearChips({ period, onChoose }: { period: Period; onChoose: (
         <Chip
           role="button"
           icon="calendar"
-          label={chosenYear ? t('incomeOtherDates') : formats.period(period)}
+          label={chosenYear ? t('filterDates') : formats.period(period)}
           isOn={!chosenYear}
           onPress={() => setChoosing(true)}
         />

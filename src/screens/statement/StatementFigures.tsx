@@ -19,9 +19,9 @@ export function StatementFigures({ statement, scope }: { statement: StatementDet
       onPress: () => router.push(usagesLink({ ...scope, medium })),
     };
   const figures = [
-    figure('list', t('statementUsages'), statement.lines),
-    figure('radio', t('statementPlays'), statement.plays, 'broadcast'),
-    figure('headset', t('statementStreams'), statement.streams, 'online'),
+    figure('list', t('usageList'), statement.lines),
+    figure('radio', t('totalPlays'), statement.plays, 'broadcast'),
+    figure('headset', t('totalStreams'), statement.streams, 'online'),
   ];
   return <FigureTiles figures={compact(figures)} />;
 }
