@@ -1,64 +1,40 @@
-import { partition, pick } from 'es-toolkit';
-import type { Received } from '@domain/calls/call';
-import type { listSongs } from '@domain/calls/songs';
+import { partition } from 'es-toolkit';
 import { identifierKey } from '@domain/identifiers';
 import { compareNames, foldText } from '@domain/text';
-import type { MemberContext } from '../http/callers';
-import { pageFrom } from '../http/cursor';
-import { SONG_FIELDS } from '../songs/song';
-import { songMatcher } from './filter';
 import type { RepertoireRow } from './row';
-import { readRepertoire } from './snapshot';
 
-const BYTES_PER_ENTRY = 2000;
 /** Fewer digits than this are part of almost every ISWC. */
 const PART_OF_ISWC = /^(T\d+|\d{3,})$/;
 
+type Entry = [number: number, titles: string, iswc: string, codes: string[]];
+
 const isSettled = ({ status }: RepertoireRow) => Number(status === 'registered');
 
-const toEntry = (row: RepertoireRow) => ({
-  row,
-  titles: foldText(`${row.title} ${row.altTitle ?? ''}`),
-  iswc: identifierKey(row.iswc ?? ''),
-  workCode: identifierKey(row.workCode),
-});
+/** The listed songs in the order of the list, each as a search compares it. */
+export const searchIndexOf = (rows: readonly RepertoireRow[]) =>
+  rows
+    .filter(({ listed }) => listed)
+    .sort((a, b) => isSettled(a) - isSettled(b) || compareNames(a.title, b.title))
+    .map((row): Entry => [
+      row.number,
+      foldText(`${row.title} ${row.altTitle ?? ''}`),
+      identifierKey(row.iswc ?? ''),
+      [identifierKey(row.workCode), ...row.isrcs],
+    ]);
 
-function readEntries(context: MemberContext) {
-  const { member } = context;
-  return context.remember(`search/${member.id}/${member.repertoire.revision}`, async () => {
-    const rows = (await readRepertoire(context, member)).filter(({ listed }) => listed);
-    rows.sort((a, b) => isSettled(a) - isSettled(b) || compareNames(a.title, b.title));
-    return { value: rows.map(toEntry), bytes: rows.length * BYTES_PER_ENTRY };
-  });
-}
-
-function search(entries: ReturnType<typeof toEntry>[], q: string) {
+/** The numbers of the songs with every word in their titles, with this in their ISWC, or with this very code. */
+export function findSongs(index: readonly Entry[], q: string): number[] {
   const text = foldText(q);
   const words = text.split(' ');
-  const code = identifierKey(q).replace(/^$/, ' ');
+  const code = identifierKey(q);
   const mayBeIswc = PART_OF_ISWC.test(code);
-  const found = entries.filter(
-    ({ row, titles, iswc, workCode }) =>
+  const found = index.filter(
+    ([, titles, iswc, codes]) =>
       words.every((word) => titles.includes(word)) ||
       (mayBeIswc && iswc.includes(code)) ||
-      workCode === code ||
-      row.isrcs.includes(code),
+      codes.includes(code),
   );
-  return partition(found, ({ titles }) => titles.startsWith(text)).flat();
-}
-
-export async function songList(
-  context: MemberContext,
-  { q, status, cursor, ...filter }: Received<typeof listSongs>,
-) {
-  const matches = songMatcher(filter);
-  const rows = search(await readEntries(context), q)
-    .map(({ row }) => row)
-    .filter((row) => (status.length === 0 || status.includes(row.status)) && matches(row));
-  const { items, nextCursor } = pageFrom(rows, ({ songId }) => songId, cursor);
-  return {
-    items: items.map((row) => ({ id: row.songId, ...pick(row, [...SONG_FIELDS, 'tags']) })),
-    nextCursor,
-    total: rows.length,
-  };
+  return partition(found, ([, titles]) => titles.startsWith(text)).flatMap((entries) =>
+    entries.map(([number]) => number),
+  );
 }

@@ -7,6 +7,7 @@ import { keepPacks, releasePacks } from '../storage/packs';
 import { readValue, writeValues } from '../storage/values';
 import { tagsInUse } from './filter';
 import { rowCollection, type RepertoireRow } from './row';
+import { searchIndexOf } from './search';
 
 // A snapshot is all of a member's rows in one pack. The rows are the truth; it can always be rebuilt.
 
@@ -44,12 +45,19 @@ export async function readRepertoire(backend: Backend, { id, repertoire }: Membe
   return rows;
 }
 
-export async function readSongLabels(backend: Backend, member: Member): Promise<SongLabels> {
-  const { snapshot, revision } = member.repertoire;
-  return snapshot?.revision === revision
-    ? readValue(backend, { ...snapshot, name: 'labels' })
-    : labelsOf(await readRepertoire(backend, member));
-}
+/** Reads what a snapshot derives from the rows, or works it out where the snapshot is behind them. */
+const derivedReader =
+  <Value>(name: string, derive: (rows: RepertoireRow[]) => Value) =>
+  async (backend: Backend, member: Member): Promise<Value> => {
+    const { snapshot, revision } = member.repertoire;
+    return snapshot?.revision === revision
+      ? readValue(backend, { ...snapshot, name })
+      : derive(await readRepertoire(backend, member));
+  };
+
+export const readSongLabels = derivedReader('labels', labelsOf);
+
+export const readSearchIndex = derivedReader('search', searchIndexOf);
 
 export async function refreshSnapshot(backend: Backend, memberId: string) {
   const member = await readMember(backend, memberId);
@@ -58,7 +66,11 @@ export async function refreshSnapshot(backend: Backend, memberId: string) {
 
   const rows = await readRepertoire(backend, member);
   const label = { ownerId: memberId, purpose: 'repertoire' };
-  const packId = await writeValues(backend, label, { rows, labels: labelsOf(rows) });
+  const packId = await writeValues(backend, label, {
+    rows,
+    labels: labelsOf(rows),
+    search: searchIndexOf(rows),
+  });
   await backend.db.runTransaction(async (transaction) => {
     const reference = memberDocument(backend, memberId);
     const { snapshot } = toMember(await transaction.get(reference)).repertoire;

@@ -15,7 +15,7 @@ import type { MemberContext, OfficeContext } from '../http/callers';
 import { remembered } from '../http/remembered';
 import { route } from '../http/route';
 import { partiesInUse, tagsInUse } from '../repertoire/filter';
-import { songList } from '../repertoire/search';
+import { songList } from '../repertoire/list';
 import { readRepertoire } from '../repertoire/snapshot';
 import { changeTags, tagMany } from '../repertoire/tagging';
 import { importCatalogue } from './catalogue';
