@@ -54,12 +54,16 @@ export function followFirstTags(own: Tag[], before: readonly Tag[], after: reado
   return TAG_KINDS.flatMap((kind) => tagsOfKind(tagsOfKind(edited, kind).length > 0 ? own : after, kind));
 }
 
+export const latestReleaseYear = (thisYear: number) => thisYear + 1;
+
+export const isReleaseYear = (text: string, thisYear: number) =>
+  /^\d{4}$/.test(text) && +text >= FIRST_YEAR && +text <= latestReleaseYear(thisYear);
+
 function kindProblem(kind: TagKind, values: string[], thisYear: number): TagProblem | null {
   if (values.length > TAGS_PER_SONG[kind]) return { code: 'tooMany', kind, limit: TAGS_PER_SONG[kind] };
   if (kind === 'year') {
-    const limit = thisYear + 1;
-    const isYear = (value: string) => /^\d{4}$/.test(value) && +value >= FIRST_YEAR && +value <= limit;
-    return values.every(isYear) ? null : { code: 'badYear', kind, limit };
+    const areYears = values.every((value) => isReleaseYear(value, thisYear));
+    return areYears ? null : { code: 'badYear', kind, limit: latestReleaseYear(thisYear) };
   }
   const limit = kind === 'custom' ? CUSTOM_TAG_LENGTH : LIMITS.nameLength;
   const fits = (value: string) => value !== '' && characterCount(value) <= limit;

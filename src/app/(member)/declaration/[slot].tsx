@@ -1,0 +1,5 @@
+import { DeclarationScreen } from '@/screens/declaration';
+
+export default function DeclarationRoute() {
+  return <DeclarationScreen />;
+}

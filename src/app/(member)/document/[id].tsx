@@ -1,0 +1,5 @@
+import { DocumentScreen } from '@/screens/document';
+
+export default function DocumentRoute() {
+  return <DocumentScreen />;
+}

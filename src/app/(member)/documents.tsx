@@ -1,0 +1,5 @@
+import { DocumentsScreen } from '@/screens/documents';
+
+export default function DocumentsRoute() {
+  return <DocumentsScreen />;
+}

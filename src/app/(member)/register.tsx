@@ -1,0 +1,5 @@
+import { RegisterScreen } from '@/screens/register';
+
+export default function RegisterRoute() {
+  return <RegisterScreen />;
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import type { SongDocument } from '@domain/calls/documents';
+import { Badge } from '../basics/Badge';
+
+const STATES = {
+  awaiting_user: { labelKey: 'documentWaiting', icon: 'create', tone: 'waiting' },
+  signed: { labelKey: 'documentSigned', icon: 'checkmark-circle', tone: 'accent' },
+  complete: { labelKey: 'documentComplete', icon: 'checkmark-done-circle', tone: 'gain' },
+  void: { labelKey: 'documentVoid', icon: 'close-circle', tone: 'muted' },
+} as const;
+
+export function DocumentBadge({ state }: Pick<SongDocument, 'state'>) {
+  const { t } = useTranslation();
+  const { labelKey, ...look } = STATES[state];
+  return <Badge label={t(labelKey)} {...look} />;
+}
