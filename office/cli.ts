@@ -26,7 +26,7 @@ function reportFailure(error: Error) {
   process.exitCode = 1;
 }
 
-export async function runOffice(deployment: Deployment) {
+export function createOfficeProgram(deployment: Deployment) {
   const program = new Command('office').description("Songtally's back office.").exitOverride();
   const office = createOfficeClient(deployment);
   addMemberCommands(program, office);
@@ -38,10 +38,8 @@ export async function runOffice(deployment: Deployment) {
   addClaimCommands(program, office);
   addUpkeepCommands(program, office);
   addOperatorCommands(program, deployment);
-
-  try {
-    await program.parseAsync();
-  } catch (error) {
-    reportFailure(error as Error);
-  }
+  return program;
 }
+
+export const runOffice = (deployment: Deployment) =>
+  createOfficeProgram(deployment).parseAsync().catch(reportFailure);

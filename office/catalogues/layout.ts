@@ -4,7 +4,7 @@ import { identifierKey, readIpi, readIsrc, readIswc } from '@domain/identifiers'
 import { LIMITS } from '@domain/limits';
 import { WHOLE_SHARE } from '@domain/shares';
 import { plainField, required, type Field, type FileLayout } from '../reading/field';
-import { keywordField, orPlaceholder, textField } from '../reading/fields/text';
+import { asCodes, keywordField, orPlaceholder, textField } from '../reading/fields/text';
 import type { Table } from '../reading/table';
 
 /** In hundredths of a percent. A share has no thousands, so a comma or a point can only be decimal. */
@@ -51,7 +51,7 @@ function readIsrcs(text: string) {
 
 export const CATALOGUE_LAYOUT = {
   fields: {
-    work_code: required(textField(LIMITS.referenceLength)),
+    work_code: required(asCodes(textField(LIMITS.referenceLength))),
     title: textField(),
     alt_title: orPlaceholder(textField()),
     iswc: orPlaceholder(plainField(readIswc, 'a valid ISWC')),
@@ -62,7 +62,7 @@ export const CATALOGUE_LAYOUT = {
     album: orPlaceholder(textField()),
     release_year: orPlaceholder(plainField((text) => /^(\d{4})(\.0|-\d\d-\d\d)?$/.exec(text)?.[1], 'a year')),
     party: required(textField()),
-    ipi: orPlaceholder(plainField(readIpi, 'a valid IPI name number')),
+    ipi: orPlaceholder(asCodes(plainField(readIpi, 'a valid IPI name number'))),
     role: required(
       keywordField('role', {
         author: ['A', 'lyricist', 'autore', 'autor', 'auteur', 'Textdichter'],

@@ -2,21 +2,31 @@ import { foldText, tidyText } from '@domain/text';
 import { Unreadable, type Cell, type Conventions, type Field } from './field';
 
 const EMPTY = new Unreadable('empty');
+const FAILED_FORMULA = new Unreadable('a spreadsheet error');
+const ERROR_VALUE = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL)!)$/;
 /** What exports put around text to keep a spreadsheet from running or reshaping it: `'=1+1`, `="007"`. */
 const TEXT_GUARD = /^'(?=[=+\-@])|^="(.*)"$/;
+const MAY_BE_UNTIDY = /[^ -~]|^[ '=]| ( |$)/;
+
+/** FNV-1a, cut to a small integer: a Map finds one several times faster than text that was just parsed. */
+function hashOf(text: string) {
+  let hash = 0x811c9dc5 | 0;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return hash >>> 2;
+}
 
 /** A column as it is gathered: each distinct cell once, and for each line its cell's code. */
 export function createCellStore() {
-  const known = new Map<Cell, number>();
+  const known = new Map<number, number>();
   const cells: Cell[] = [];
   let codes = new Int32Array(1024);
 
   function codeOf(cell: Cell) {
-    const code = known.get(cell);
-    if (code !== undefined) return code;
+    let key = hashOf(String(cell));
+    for (let code; (code = known.get(key)) !== undefined; key++) if (cells[code] === cell) return code;
     // A slice of the file's text would keep all the text around it in memory.
     const copy = typeof cell === 'string' ? ` ${cell}`.slice(1) : cell;
-    known.set(copy, cells.length);
+    known.set(key, cells.length);
     return cells.push(copy) - 1;
   }
 
@@ -61,15 +71,18 @@ export function readColumn<Value>(
 ): Column<Value> {
   const aliases = new Map(Object.entries(alias).map(([from, to]) => [foldText(from), tidyText(to)]));
   const cells = written.map((cell) => {
-    const tidy = typeof cell === 'string' ? tidyText(cell).replace(TEXT_GUARD, '$1') : cell;
+    const tidy =
+      typeof cell === 'string' && MAY_BE_UNTIDY.test(cell) ? tidyText(cell).replace(TEXT_GUARD, '$1') : cell;
     return aliases.size > 0 ? (aliases.get(foldText(String(tidy))) ?? tidy) : tidy;
   });
   const read = field.readerFor(
     cells.filter((cell) => cell !== ''),
     conventions,
   );
-  const empty = field.required ? EMPTY : null;
-  const values = cells.map((cell) => (cell === '' ? empty : read(cell)));
+  const values = cells.map((cell) => {
+    if (cell === '') return field.required ? EMPTY : null;
+    return typeof cell === 'string' && ERROR_VALUE.test(cell) ? FAILED_FORMULA : read(cell);
+  });
   const readable = values.map((value) => (value instanceof Unreadable ? undefined : value));
   return {
     ...origin,
@@ -83,18 +96,15 @@ export function readColumn<Value>(
 
 /** Runs `work` once for each distinct combination of cells in these columns, and remembers what it gave. */
 export function perCombination<Result>(columns: readonly Column[], work: (row: number) => Result) {
-  const steps = columns
-    .filter(({ cells }) => cells.length > 1)
-    .map(({ cells, codeAt }) => ({ width: cells.length, codeAt, seen: new Map<number, number>() }));
-  const results: Result[] = [];
+  const varying = columns.filter(({ cells }) => cells.length > 1);
+  const fitsNumber = Number.isSafeInteger(varying.reduce((product, { cells }) => product * cells.length, 1));
+  const results = new Map<number | string, Result>();
   return (row: number) => {
-    let combination = 0;
-    for (const { width, codeAt, seen } of steps) {
-      const key = combination * width + codeAt(row);
-      combination = seen.get(key) ?? seen.size;
-      if (combination === seen.size) seen.set(key, combination);
-    }
-    if (combination === results.length) results.push(work(row));
-    return results[combination] as Result;
+    const key = fitsNumber
+      ? varying.reduce((number, { cells, codeAt }) => number * cells.length + codeAt(row), 0)
+      : varying.map(({ codeAt }) => codeAt(row)).join();
+    let result = results.get(key);
+    if (result === undefined) results.set(key, (result = work(row)));
+    return result;
   };
 }

@@ -6,12 +6,11 @@ import type { Cell, FileLayout } from './field';
 import type { RowBatch } from './files/batch';
 import type { HeaderFinder } from './header';
 import { FILE_LIMITS } from './limits';
-import { isTotalLabel, type StatedTotal } from './totals';
+import { isFilled, lineTest } from './lineTest';
+import type { StatedTotal } from './totals';
 
 const MISQUOTED = 'A quotation mark is left open, or stands inside a quoted cell without being doubled';
 const TOO_WIDE = 'More cells than the header has. A value that holds the separator needs quotation marks';
-
-const isFilled = (cell: Cell | undefined = '') => typeof cell === 'number' || cell.trim() !== '';
 
 /** Finds the header in a file's first rows, then sorts the rows below it into lines, totals and blanks. */
 export function startGathering(
@@ -23,18 +22,10 @@ export function startGathering(
   const headerLine = finder.amongRows(top) + 1;
   const header = top[headerLine - 1];
   if (!header) throw finder.refusalOf(top);
-  const columns = finder.positionsIn(header).map(({ name, position }) => {
-    const { required, inTotalRow } = layout.fields[name]!;
-    return {
-      name,
-      position,
-      required,
-      inTotalRow,
-      heading: String(header[position]),
-      store: createCellStore(),
-    };
-  });
-  const describing = columns.filter(({ inTotalRow }) => !inTotalRow);
+  const columns = finder
+    .positionsIn(header)
+    .map((found) => ({ ...found, ...layout.fields[found.name], store: createCellStore() }));
+  const isLine = lineTest(columns.filter(({ inTotalRow }) => !inTotalRow));
   const summed = columns.filter(({ inTotalRow }) => inTotalRow === 'sum');
   const { maxLines = FILE_LIMITS.lines } = layout;
   const lineNumbers: number[] = [];
@@ -50,18 +41,9 @@ export function startGathering(
     );
   }
 
-  /** A row that describes nothing, or only calls itself a total, is no line. */
-  function isLine(row: Cell[]) {
-    let label: Cell | undefined;
-    for (const { position } of describing) {
-      if (!isFilled(row[position])) continue;
-      if (label !== undefined) return true;
-      label = row[position];
-    }
-    if (describing.length === 0) return row.some(isFilled) && !row.some((cell) => isTotalLabel(cell, true));
-    const couldBeLine = describing.every(({ required, position }) => !required || isFilled(row[position]));
-    return label !== undefined && !isTotalLabel(label, couldBeLine);
-  }
+  /** A lone cell under a total, such as "End of report". */
+  const isFootnote = (row: Cell[]) =>
+    totals.at(-1)?.linesAbove === lineNumbers.length && row.filter(isFilled).length === 1;
 
   function takeLine(row: Cell[]) {
     if (lineNumbers.length === maxLines) {
@@ -93,7 +75,7 @@ export function startGathering(
       // Pages that were joined into one file each bring the header again.
       if (line <= headerLine || columns.every(({ position }) => row[position] === header![position])) return;
       if (misquoted?.has(index)) faults.add({ cause: MISQUOTED, line, value: row.join(separator) });
-      else if (!isLine(row)) takeTotals(row);
+      else if (!isLine(row) || isFootnote(row)) takeTotals(row);
       else if (isTooWide(row)) faults.add({ cause: TOO_WIDE, line, value: row.join(separator) });
       else takeLine(row);
     });

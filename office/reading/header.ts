@@ -49,7 +49,8 @@ export function createHeaderFinder({ fields, anyOf = [] }: FileLayout, { map, se
     positionsIn(header: readonly Cell[]) {
       return names.flatMap((name) => {
         const [position, second] = columnsFor(name, header);
-        if (second === undefined) return position === undefined ? [] : { name, position };
+        if (second === undefined)
+          return position === undefined ? [] : { name, position, heading: String(header[position]) };
         const both = `Columns ${position! + 1} and ${second + 1} are both called ${quoted(headingOf(name))}`;
         throw new Refusal('invalid', `${both}. Rename the one that is not to be read.`);
       });

@@ -1,5 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { attempt, merge } from 'es-toolkit';
+import { attempt, merge, omit } from 'es-toolkit';
 import { z } from 'zod';
 import { Refusal } from '@domain/refusal';
 import { DATE_ORDERS, DECIMAL_MARKS, type ReadingOptions } from './options';
@@ -35,13 +35,18 @@ function split(typed: string, mark: string, usage: string): [string, string] {
 /** The kept profile, if any, with the typed options laid over it. */
 export async function profileOf(options: ReadingOptions, fieldNames: string[]): Promise<SourceProfile> {
   const { map = [], set = [], alias = [], dateOrder, decimal, sheet } = options;
-  const profile: SourceProfile = merge(await keptProfile(options.profile), {
-    map: Object.fromEntries(map.map((typed) => split(typed, '=', '--map FIELD=COLUMN'))),
-    set: Object.fromEntries(set.map((typed) => split(typed, '=', '--set FIELD=VALUE'))),
-    dateOrder,
-    decimal,
-    sheet,
-  });
+  const kept = await keptProfile(options.profile);
+  const columns = Object.fromEntries(map.map((typed) => split(typed, '=', '--map FIELD=COLUMN')));
+  const profile: SourceProfile = merge(
+    { ...kept, set: omit(kept.set, Object.keys(columns)) },
+    {
+      map: columns,
+      set: Object.fromEntries(set.map((typed) => split(typed, '=', '--set FIELD=VALUE'))),
+      dateOrder,
+      decimal,
+      sheet,
+    },
+  );
   for (const typed of alias) {
     const usage = '--alias FIELD:FROM=TO';
     const [field, pair] = split(typed, ':', usage);
@@ -53,9 +58,6 @@ export async function profileOf(options: ReadingOptions, fieldNames: string[]): 
   if (unknown !== undefined) {
     throw new Refusal('invalid', `There is no field "${unknown}". The fields are ${fieldNames.join(', ')}.`);
   }
-  if (options.saveProfile)
-    await writeFile(options.saveProfile, `${JSON.stringify(profile, null, 2)}\n`, {
-      flag: options.saveProfile === options.profile ? 'w' : 'wx',
-    });
+  if (options.saveProfile) await writeFile(options.saveProfile, `${JSON.stringify(profile, null, 2)}\n`);
   return profile;
 }

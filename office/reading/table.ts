@@ -97,17 +97,3 @@ export async function readTable<Named extends Fields>(
   }
   return table as Table<Named>;
 }
-
-type RowOf<Named extends Fields> = { line: number } & {
-  [Name in keyof Named]: ValueOf<Named[Name]> | (Named[Name] extends { required: true } ? never : null);
-};
-
-/** Reads a file as one object a line, or refuses it with all its faults. */
-export async function readRows<Named extends Fields>(path: string, fields: Named, options: ReadingOptions) {
-  const { length, columns, lineOf, refuseIfFaulty } = await readTable<Fields>(path, { fields }, options);
-  refuseIfFaulty();
-  return Array.from(
-    { length },
-    (_, row) => ({ ...mapValues(columns, ({ at }) => at(row)), line: lineOf(row) }) as RowOf<Named>,
-  );
-}

@@ -1,20 +1,13 @@
 import { clamp } from 'es-toolkit';
 import { MICRO_DIGITS } from '@domain/money';
-import { foldText } from '@domain/text';
 import type { Column } from './column';
 import { decimalPlaces, exactFigures, magnitude } from './exact';
 import type { FaultList } from './faults';
-import { Unreadable, type Cell } from './field';
+import { Unreadable } from './field';
 import type { WrittenNumber } from './fields/numbers';
 
-const TOTAL =
-  '(sub|sous|zwischen|gesamt)?(totals?|totale|totales|totali|totaux|sum|suma|summe|somme|somma|gesamt|gesamtbetrag)';
-const HAS_TOTAL = new RegExp(`\\b${TOTAL}\\b`);
-const IS_TOTAL = new RegExp(`^((grand|sub|sous)\\W)?${TOTAL}( generale?)?\\W*$`);
-
-/** Where the row could be a line, "Total Recall" is a song. Where it could not, "Total for May" is a total. */
-export const isTotalLabel = (cell: Cell, couldBeLine: boolean) =>
-  (couldBeLine ? IS_TOTAL : HAS_TOTAL).test(foldText(String(cell)));
+/** Past this many wrong totals, the search for what each might be the sum of stops. */
+const SEARCHES = 10;
 
 /** One figure of a total row. */
 export interface StatedTotal {
@@ -48,6 +41,7 @@ export function checkTotals(
   const sumsAbove = [0n, ...totals.map(({ linesAbove }) => sumUpTo(linesAbove))];
   sumUpTo(length);
 
+  let wrong = 0;
   totals.forEach(({ line, code }, index) => {
     const stated = column.values[code];
     const report = (cause: string, note = '') =>
@@ -57,9 +51,11 @@ export function checkTotals(
     const step = 10n ** BigInt(scale - clamp(decimalPlaces(stated.decimal), fewestPlaces, MICRO_DIGITS));
     const isStated = (sum: bigint) => 2n * magnitude(sum - byCode[code]!) <= step;
     const above = sumsAbove[index + 1]!;
-    let since = index;
+    if (isStated(whole) || isStated(above - sumsAbove[index]!)) return;
+    let since = wrong < SEARCHES ? index : 0;
     while (since >= 0 && !isStated(above - sumsAbove[since]!)) since--;
-    if (since >= 0 || isStated(whole)) return;
+    if (since >= 0) return;
+    wrong++;
     const expected = index === totals.length - 1 ? whole : above - sumsAbove[index]!;
     report('a total that the lines do not add up to', `, but the lines make ${toDecimal(expected)}`);
   });

@@ -1,10 +1,8 @@
 import { isString, sumBy, uniq } from 'es-toolkit';
 import { monthOf, monthPeriod, type Period } from '@domain/calendar';
-import { listWorks } from '@domain/calls/office/catalogue';
 import { LIMITS } from '@domain/limits';
 import { microsToCents } from '@domain/money';
 import { Refusal } from '@domain/refusal';
-import type { OfficeClient } from '../client';
 import { counted } from '../output';
 import { workThrough } from '../progress';
 import { exactFigures } from '../reading/exact';
@@ -14,7 +12,7 @@ import type { ReadingOptions } from '../reading/options';
 import { readTable } from '../reading/table';
 import { STATEMENT_LAYOUT, type StatementTable } from './layout';
 import { statementLineReader, type StatementLine } from './lines';
-import { memberFinder } from './members';
+import { memberFinder, type Society } from './members';
 import { settleMicros } from './micros';
 import { songMatcher } from './songs';
 
@@ -69,16 +67,16 @@ function requireWithinLimits(member: string, lines: readonly StatementLine[]) {
 
 /** Reads a statement or a distribution as a draft for each member, or refuses it with all its faults. */
 export async function readStatements(
-  office: Pick<OfficeClient, 'list'>,
+  society: Society,
   path: string,
   options: ReadingOptions & { member?: string },
 ) {
   const maxLines = options.member ? LIMITS.linesPerStatement : undefined;
   const table = await readTable(path, { ...STATEMENT_LAYOUT, maxLines }, options);
-  const { members, memberAt } = await memberFinder(office, table, options.member);
+  const { members, memberAt } = await memberFinder(society, table, options.member);
   const accounts = await workThrough('Fetching songs', uniq(members.filter(isString)), async (member) => ({
     member,
-    matcher: songMatcher(await office.list(listWorks, { member })),
+    matcher: songMatcher(await society.worksOf(member)),
     rows: [] as number[],
   }));
   const accountOf = new Map<unknown, (typeof accounts)[number]>(

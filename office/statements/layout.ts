@@ -2,7 +2,7 @@ import { required, type FileLayout } from '../reading/field';
 import { countryField } from '../reading/fields/countries';
 import { currencyField } from '../reading/fields/currencies';
 import { amountField, countField } from '../reading/fields/numbers';
-import { keywordField, orPlaceholder, textField } from '../reading/fields/text';
+import { asCodes, keywordField, orPlaceholder, textField } from '../reading/fields/text';
 import { clockField, playTimeField } from '../reading/fields/times';
 import type { Table } from '../reading/table';
 
@@ -11,8 +11,8 @@ const matchedText = textField(Infinity);
 
 export const STATEMENT_LAYOUT = {
   fields: {
-    member: matchedText,
-    work_code: orPlaceholder(matchedText),
+    member: asCodes(matchedText),
+    work_code: orPlaceholder(asCodes(matchedText)),
     iswc: orPlaceholder(matchedText),
     isrc: orPlaceholder(matchedText),
     title: matchedText,

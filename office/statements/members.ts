@@ -1,10 +1,16 @@
 import { once } from 'es-toolkit';
 import { memberKeySchema } from '@domain/calls/fields';
-import { listMembers } from '@domain/calls/office/members';
+import type { WorkIdentity } from '@domain/calls/office/catalogue';
+import type { MemberEntry } from '@domain/calls/office/members';
 import { Refusal } from '@domain/refusal';
-import type { OfficeClient } from '../client';
 import { Unreadable } from '../reading/field';
 import type { StatementTable } from './layout';
+
+/** What a file's lines are matched against. */
+export interface Society {
+  members: () => Promise<MemberEntry[]>;
+  worksOf: (member: string) => Promise<WorkIdentity[]>;
+}
 
 const NO_MEMBER = new Unreadable('not the e-mail address or IPI of a member');
 const SOMEONE_ELSE = new Unreadable(
@@ -12,19 +18,15 @@ const SOMEONE_ELSE = new Unreadable(
 );
 
 /**
- * Gives the e-mail address of the member whose line a row is. With `--member`, a `member` column may hold
+ * Says whose line each row is. With `--member`, a `member` column may hold
  * that member's name, but never someone else, whose money it would be.
  */
-export async function memberFinder(
-  office: Pick<OfficeClient, 'list'>,
-  table: StatementTable,
-  named?: string,
-) {
+export async function memberFinder(society: Society, table: StatementTable, named?: string) {
   if (!named && !table.has('member')) {
     throw new Refusal('invalid', 'Name the member with --member, or give the file a "member" column.');
   }
   const directory = once(async () => {
-    const members = await office.list(listMembers, {});
+    const members = await society.members();
     return new Map(members.flatMap(({ email, ipiNumber }) => [email, ipiNumber].map((key) => [key, email])));
   });
   const { cells, codeAt } = table.columns.member;

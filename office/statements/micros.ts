@@ -5,10 +5,10 @@ import type { StatementLine } from './lines';
 const compare = <Value>(a: Value, b: Value) => (a === b ? 0 : a < b ? -1 : 1);
 
 const withinSong = (a: StatementLine, b: StatementLine) =>
+  compare(a.amount, b.amount) ||
   compare(a.outlet.sortKey, b.outlet.sortKey) ||
   compare(a.playedAt, b.playedAt) ||
-  a.count - b.count ||
-  compare(a.amount, b.amount);
+  a.count - b.count;
 
 /**
  * Gives each line its micros, so that together they are the exact sum, cut towards zero. A line that is a

@@ -1,4 +1,6 @@
 import { compact, differenceBy } from 'es-toolkit';
+import { listWorks } from '@domain/calls/office/catalogue';
+import { listMembers } from '@domain/calls/office/members';
 import {
   listStatements,
   publishStatement,
@@ -63,7 +65,11 @@ export async function publishFile(
   options: ReadingOptions & { member?: string; dryRun?: boolean },
 ) {
   const { ref, replace } = terms;
-  const { drafts, isDistribution } = await readStatements(office, path, options);
+  const society = {
+    members: () => office.list(listMembers, {}),
+    worksOf: (member: string) => office.list(listWorks, { member }),
+  };
+  const { drafts, isDistribution } = await readStatements(society, path, options);
   const standing = isDistribution && replace ? await office.list(listStatements, { ref }) : [];
   const withdrawn = differenceBy(standing, drafts, ({ member }) => member);
 

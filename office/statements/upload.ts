@@ -26,7 +26,10 @@ function listed<Value>(values: Value[]) {
   return { distinct, places: values.map((value) => placeOf.get(value)!) };
 }
 
-function toPart(lines: readonly StatementLine[]): StatementPart {
+export const intoParts = (lines: readonly StatementLine[]) =>
+  intoRequests(lines, LIMITS.linesPerPart, ({ songId, outlet }) => CELL_BYTES + songId.length + outlet.bytes);
+
+export function toPart(lines: readonly StatementLine[]): StatementPart {
   const songs = listed(lines.map(({ songId }) => songId));
   const sources = listed(lines.map(({ outlet }) => outlet.source));
   return {
@@ -42,9 +45,8 @@ function toPart(lines: readonly StatementLine[]): StatementPart {
 
 /** Sends ahead what does not fit into one request, and gives the requests that would publish the drafts. */
 export async function stageDrafts(office: OfficeClient, drafts: readonly StatementDraft[], terms: Terms) {
-  const bytesOf = ({ songId, outlet }: StatementLine) => CELL_BYTES + songId.length + outlet.bytes;
   const staged = drafts.map(({ member, currency, lines }) => {
-    const ahead = intoRequests(lines, LIMITS.linesPerPart, bytesOf);
+    const ahead = intoParts(lines);
     const part = toPart(ahead.pop()!);
     return { ahead, publication: { ...terms, member, currency, part, partIds: [] as string[] } };
   });

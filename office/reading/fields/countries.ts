@@ -26,8 +26,8 @@ const namesIn = memoize(
 );
 
 function readCountry(text: string) {
-  if (UNKNOWN.test(text) && !text.startsWith('#')) return UNKNOWN_COUNTRY;
-  const letters = wordKey(text).toUpperCase();
+  if (UNKNOWN.test(text)) return UNKNOWN_COUNTRY;
+  const letters = text.replaceAll('.', '').toUpperCase();
   const code = codes.find(([, threeLetters]) => threeLetters === letters)?.[0] ?? letters;
   if (isCountry(code)) return code;
   for (const language of [en, it, es, fr, de]) {

@@ -19,6 +19,21 @@ export const orPlaceholder = <Value>(field: Field<Value>): Field<Value | null> =
   },
 });
 
+/** `199.0` or `1.99E+02` as `199`; nothing where the exponent has cost digits. */
+function digitsOf(text: string) {
+  const [, first, rest = '', exponent] = /^(\d)\.(\d+)e\+?(\d+)$/i.exec(text) ?? [];
+  return rest.length === Number(exponent) ? `${first}${rest}` : /^(\d+)\.0$/.exec(text)?.[1];
+}
+
+/** Restores a column of codes that some program took for numbers. Without its point, `199.0` is another code. */
+export const asCodes = <Value>(field: Field<Value>): Field<Value> => ({
+  readerFor(cells, conventions) {
+    const read = field.readerFor(cells, conventions);
+    const wereNumbers = cells.map(String).every((text) => !/^\d+\.\d+$/.test(text) || digitsOf(text));
+    return (cell) => read((wereNumbers && digitsOf(String(cell))) || cell);
+  },
+});
+
 /** One of a few keywords, each with the other words that files have for it. */
 export function keywordField<Keyword extends string>(name: string, synonyms: Record<Keyword, string[]>) {
   const keywords = Object.keys(synonyms) as Keyword[];
@@ -30,7 +45,6 @@ export function keywordField<Keyword extends string>(name: string, synonyms: Rec
 }
 
 /** A member's e-mail address or IPI, in its stored form. */
-export const memberField = plainField(
-  (text) => memberKeySchema.safeParse(text).data,
-  'an e-mail address or a valid IPI',
+export const memberField = asCodes(
+  plainField((text) => memberKeySchema.safeParse(text).data, 'an e-mail address or a valid IPI'),
 );

@@ -24,12 +24,10 @@ function readClock(text: string): string | null {
   return `${twoDigits(hours)}:${minute ?? '00'}`;
 }
 
-/** A fraction can fall just short of its time: by part of a second, or with few decimals by some seconds. */
+/** A fraction can fall short of its time by half its last decimal: under a second, or with four decimals five. */
 function momentOf(serial: string) {
-  const step = /[.,]\d{5}/.test(serial) ? 1000 : 60_000;
-  return new Date(
-    SPREADSHEET_DAY_ZERO + Math.round((Number(serial.replace(',', '.')) * DAY_MS) / step) * step,
-  );
+  const shortfall = /[.,]\d{5}/.test(serial) ? 500 : 5000;
+  return new Date(SPREADSHEET_DAY_ZERO + Number(serial.replace(',', '.')) * DAY_MS + shortfall);
 }
 
 /** When a song was played: a month, a day or a minute. */

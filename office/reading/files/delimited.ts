@@ -6,9 +6,10 @@ import Papa from 'papaparse';
 import { Refusal } from '@domain/refusal';
 import { withProgress } from '../../progress';
 import type { HeaderFinder } from '../header';
-import { MEGABYTE } from '../limits';
+import { FILE_LIMITS, MEGABYTE } from '../limits';
 import type { RowBatch } from './batch';
 
+const PIECE_BYTES = MEGABYTE / 8;
 const NOT_UTF8 =
   'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8" or as an .xlsx workbook.';
 
@@ -21,7 +22,7 @@ async function* textOf(path: string, advance: (bytes: number) => void) {
     return text;
   }
   let endedInReturn = false;
-  for await (const bytes of createReadStream(path, { highWaterMark: MEGABYTE }) as AsyncIterable<Buffer>) {
+  for await (const bytes of createReadStream(path, { highWaterMark: PIECE_BYTES }) as AsyncIterable<Buffer>) {
     const text = decode(bytes);
     yield text.slice(endedInReturn && text.startsWith('\n') ? 1 : 0).replace(/\r\n?/g, '\n');
     endedInReturn = text.endsWith('\r');
@@ -52,7 +53,7 @@ export async function readDelimited(path: string, header: HeaderFinder, take: (b
         chunk({ data: rows, errors, meta }) {
           lines += rows.length;
           piecesWithoutRow = rows.length > 0 ? 0 : piecesWithoutRow + 1;
-          if (piecesWithoutRow > 2) {
+          if (piecesWithoutRow * PIECE_BYTES > FILE_LIMITS.lineBytes) {
             throw new Refusal('too_large', `Line ${lines + 1} does not end. Is a quotation mark left open?`);
           }
           if (rows.length > 0)

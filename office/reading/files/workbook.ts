@@ -4,36 +4,9 @@ import { foldText } from '@domain/text';
 import { quoted } from '../faults';
 import type { Cell } from '../field';
 import type { HeaderFinder } from '../header';
-import { FILE_LIMITS, MEGABYTE } from '../limits';
 
 /** A time without a date is stored as a moment of the workbook's day zero, in 1899 or 1904. */
 const LAST_DAY_ZERO = '1904-01-02';
-
-async function unpackedSize(bytes: Buffer) {
-  const { unzipSync } = await import('fflate');
-  let size = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      size += originalSize;
-      return false;
-    },
-  });
-  return size;
-}
-
-async function sheetsOf(bytes: Buffer) {
-  const { default: readSheets } = await import('read-excel-file/node');
-  try {
-    if ((await unpackedSize(bytes)) <= FILE_LIMITS.workbookBytes) return await readSheets(bytes);
-  } catch {
-    throw new Refusal(
-      'invalid',
-      'The file is not an .xlsx workbook, or is damaged or has a password. Save it again as .xlsx or as "CSV UTF-8".',
-    );
-  }
-  const limit = `${FILE_LIMITS.workbookBytes / MEGABYTE} MB`;
-  throw new Refusal('too_large', `The workbook is over ${limit} when unpacked. Save it as "CSV UTF-8".`);
-}
 
 /** Dates are stored as fractions of a day, which can fall just short of their second. */
 function dateAndTime(moment: Date) {
@@ -58,6 +31,7 @@ function toCells(rows: unknown[][]): Cell[][] {
 
 /** The rows of the sheet that is named, or else of the only one that has the header. */
 export async function readWorkbook(path: string, header: HeaderFinder, sheetName?: string) {
+  const { sheetsOf } = await import('./sheets');
   const all = await sheetsOf(await readFile(path));
   const namesOf = (sheets: { sheet: string }[]) => sheets.map(({ sheet }) => quoted(sheet)).join(', ');
   const sheets = all
