@@ -1,20 +1,20 @@
 import { xorBy } from 'es-toolkit';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/basics/Card';
 import { SongTile } from '@/components/basics/Tile';
 import { PillButton } from '@/components/controls/PillButton';
-import { AnswerPage, ScrollPage } from '@/components/page/ScrollPage';
+import { ScrollPage } from '@/components/page/ScrollPage';
 import { RowCard } from '@/components/rows/Row';
 import { LeaveGuard } from '@/components/sheets/LeaveGuard';
 import { TagFields } from '@/components/songs/TagFields';
-import { useAnswer } from '@/hooks/useAnswer';
+import { WithSong } from '@/components/songs/WithSong';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTagForm } from '@/hooks/useTagForm';
 import { send } from '@/services/server';
 import { songTint } from '@/utils/colour';
-import { getSong, setSongTags, type SongDetail } from '@domain/calls/songs';
+import { setSongTags, type SongDetail } from '@domain/calls/songs';
 import { tagLabel } from '@domain/tags';
 
 function TagEditor({ song: { id, title, tags } }: { song: SongDetail }) {
@@ -44,12 +44,5 @@ function TagEditor({ song: { id, title, tags } }: { song: SongDetail }) {
 
 export function TagEditorScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const loaded = useAnswer(getSong, { id });
-  if (loaded.data) return <TagEditor song={loaded.data} />;
-  return (
-    <AnswerPage isSingleColumn title={t('editTags')} loaded={loaded}>
-      {() => null}
-    </AnswerPage>
-  );
+  return <WithSong title={t('editTags')}>{(song) => <TagEditor song={song} />}</WithSong>;
 }

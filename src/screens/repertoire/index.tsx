@@ -12,6 +12,26 @@ import { TagSelected } from './TagSelected';
 import { useRepertoireView } from './useRepertoireView';
 import { useSongSelection } from './useSongSelection';
 
+function Shortcuts() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton icon="flag-outline" label={t('missingPlays')} onPress={() => router.push('/claims')} />
+      <IconButton
+        icon="documents-outline"
+        label={t('openDocuments')}
+        onPress={() => router.push('/documents')}
+      />
+      <IconButton
+        icon="add-circle"
+        tone="accent"
+        label={t('registerSong')}
+        onPress={() => router.push('/register')}
+      />
+    </>
+  );
+}
+
 export function RepertoireScreen() {
   const { t } = useTranslation();
   const view = useRepertoireView();
@@ -26,23 +46,7 @@ export function RepertoireScreen() {
       isTab
       title={t('repertoire')}
       loaded={loaded}
-      actions={
-        !hasNoSongs && (
-          <>
-            <IconButton
-              icon="documents-outline"
-              label={t('openDocuments')}
-              onPress={() => router.push('/documents')}
-            />
-            <IconButton
-              icon="add-circle"
-              tone="accent"
-              label={t('registerSong')}
-              onPress={() => router.push('/register')}
-            />
-          </>
-        )
-      }
+      actions={!hasNoSongs && <Shortcuts />}
       controls={!hasNoSongs && <RepertoireFilters view={view} />}
       lead={
         <>

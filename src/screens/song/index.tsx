@@ -9,6 +9,7 @@ import { getSong } from '@domain/calls/songs';
 import { AttachedFile } from './AttachedFile';
 import { Certifications } from './Certifications';
 import { EarningsToDate } from './EarningsToDate';
+import { MissingPlays } from './MissingPlays';
 import { NextStep } from './NextStep';
 import { SongFacts } from './SongFacts';
 import { SongHero } from './SongHero';
@@ -35,6 +36,7 @@ export function SongScreen() {
               <Certifications song={song} />
               <AttachedFile song={song} />
               <SongTimeline events={song.timeline} />
+              <MissingPlays song={song} />
             </Column>
           </Columns>
         </>

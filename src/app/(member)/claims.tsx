@@ -1,0 +1,5 @@
+import { ClaimsScreen } from '@/screens/claims';
+
+export default function ClaimsRoute() {
+  return <ClaimsScreen />;
+}

@@ -1,0 +1,5 @@
+import { MissingPlayScreen } from '@/screens/missing-play';
+
+export default function MissingPlayRoute() {
+  return <MissingPlayScreen />;
+}
