@@ -23,7 +23,8 @@ const SERVER_MODULES = [
 const nodeProject = (displayName, testMatch) => ({
   displayName,
   testMatch,
-  moduleNameMapper,
+  // Jest does not know the export condition that file-type uses.
+  moduleNameMapper: { ...moduleNameMapper, '^file-type$': require.resolve('file-type') },
   modulePathIgnorePatterns: ['<rootDir>/.local'],
   testEnvironment: 'node',
   transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
@@ -63,5 +64,6 @@ module.exports = {
     phoneProject('ios'),
     phoneProject('android'),
     nodeProject('backend', ['<rootDir>/test/{api,rules,office,faults}/*.test.ts']),
+    nodeProject('release', ['<rootDir>/test/release/*.test.ts']),
   ],
 };

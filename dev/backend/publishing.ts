@@ -1,4 +1,4 @@
-import { chunk, uniq, uniqBy } from 'es-toolkit';
+import { chunk, memoize, uniq, uniqBy } from 'es-toolkit';
 import type { Sent } from '@domain/calls/call';
 import { importWorks, listWorks, WORKS_PER_REQUEST, type WorkIdentity } from '@domain/calls/office/catalogue';
 import { publishStatement, uploadStatementPart, type Source } from '@domain/calls/office/statements';
@@ -32,13 +32,17 @@ export async function importGenerated(member: string, works: Sent<typeof importW
 export function toPart(lines: readonly GeneratedLine[]) {
   const numbered = <Key>(keys: Key[]) => new Map(keys.map((key, index) => [key, index]));
   const songIds = uniq(lines.map(({ songId }) => songId));
-  const sources = uniqBy(lines, ({ source }) => source).map(({ source }) => source);
-  const [songNumbers, sourceNumbers] = [numbered(songIds), numbered(sources)];
+  const keyOf = memoize((source: Source) => JSON.stringify(source));
+  const sources = uniqBy(
+    lines.map(({ source }) => source),
+    (source) => keyOf(source),
+  );
+  const [songNumbers, sourceNumbers] = [numbered(songIds), numbered(sources.map((source) => keyOf(source)))];
   return {
     songIds,
     sources,
     song: lines.map(({ songId }) => songNumbers.get(songId)!),
-    source: lines.map(({ source }) => sourceNumbers.get(source)!),
+    source: lines.map(({ source }) => sourceNumbers.get(keyOf(source))!),
     playedAt: lines.map(({ playedAt }) => playedAt),
     count: lines.map(({ count }) => count),
     micros: lines.map(({ micros }) => micros),

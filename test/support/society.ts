@@ -52,6 +52,11 @@ export async function importSongs(member, songs) {
   return Object.fromEntries((await importGenerated(member.email, works)).map(({ title, id }) => [title, id]));
 }
 
+export async function memberWithSong(details = {}) {
+  const member = await newMember(details);
+  return { ...member, songId: (await importSongs(member, ['Night Drive']))['Night Drive'] };
+}
+
 /** A radio play in Spain, or with `dsp` a stream there, unless the fields say otherwise. */
 export function usageLine({ songId, playedAt, count = 1, micros = 2_500_000, dsp = null, ...source }) {
   const usual = {
