@@ -9,7 +9,7 @@ export default defineConfig({
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  webServer: { command: 'node --import tsx dev/serveBuild.ts', url: BUILD_URL, reuseExistingServer: true },
+  globalSetup: './dev/serveBuild.ts',
   use: {
     baseURL: BUILD_URL,
     launchOptions: CHROMIUM,

@@ -13,6 +13,7 @@ import { loadSamples } from './samples/load';
 const { values, positionals } = parseArgs({
   options: {
     samples: { type: 'boolean' },
+    config: { type: 'string', default: 'firebase.json' },
     'password-page': { type: 'string', default: `http://localhost:${PORTS.app}/set-password` },
   },
   allowPositionals: true,
@@ -46,7 +47,7 @@ async function run() {
     console.log('Starting the local backend…');
     const mail = await startMailCatcher(values['password-page']);
     stops.push(mail.stop);
-    stops.push(await startEmulators());
+    stops.push(await startEmulators(values.config));
     await addSampleOperator();
     if (values.samples) {
       await loadSamples();

@@ -17,14 +17,14 @@ function offlineCliSettings() {
 }
 
 /** Starts the Auth, Firestore and Functions emulators, and gives the function that stops them. */
-export async function startEmulators(): Promise<() => Promise<void>> {
+export async function startEmulators(config: string): Promise<() => Promise<void>> {
   const options = [
     '--only',
     'auth,firestore,functions',
     '--project',
     PROJECT_ID,
     '--config',
-    resolve('firebase.json'),
+    resolve(config),
   ];
   const cli = spawn('firebase', ['emulators:start', ...options], {
     // Each parallel call gets a process of its own, which is slow to start.
