@@ -6,8 +6,7 @@ import { SearchField, TYPING_PAUSE_MS } from '@/components/controls/SearchField'
 import { WhenLoaded } from '@/components/page/WhenLoaded';
 import { ChoiceList, ChoiceRow } from '@/components/sheets/ChoiceList';
 import { Sheet, type SheetProps } from '@/components/sheets/Sheet';
-import { usePages } from '@/hooks/usePages';
-import { listSongs } from '@domain/calls/songs';
+import { useSongPages } from '@/hooks/useSongPages';
 
 interface SongChoice {
   value?: string;
@@ -19,7 +18,7 @@ function Songs({ value, onChoose, onClose }: SongChoice) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [q] = useDebounce(search.trim() || undefined, TYPING_PAUSE_MS);
-  const loaded = usePages(listSongs, { q });
+  const loaded = useSongPages({ q });
 
   function handleChoose(songId: string, title: string) {
     onChoose({ songId, title });
