@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { range, sumBy } from 'es-toolkit';
 import { LAST_YEAR, memberWithStatements, move, schedule, settle, THIS_YEAR } from '../support/payments';
 import { importSongs, newMember, publishLines } from '../support/society';
@@ -164,4 +165,20 @@ test("no call gives one member another's payment or statement", async () => {
   expect((await owner.get('/payments')).items).toHaveLength(1);
   expect((await other.get('/payments')).items).toEqual([]);
   expect((await other.get('/income?from=2021-01-01&to=2021-12-31')).currencies).toEqual([]);
+});
+
+test("the dashboard counts a document at once, although nothing else of the member's has changed", async () => {
+  const [owner, cowriter] = await Promise.all([newMember(), newMember()]);
+  expect((await cowriter.get('/dashboard')).waitingDocumentCount).toBe(0);
+  const shares = [owner, cowriter].map(({ partyId }) => ({ partyId, role: 'author', percent: 50 }));
+  const song = {
+    id: randomUUID(),
+    title: 'Duet',
+    durationSec: 205,
+    language: 'en',
+    shares,
+    typedName: 'Owner',
+  };
+  await owner.call('POST', '/songs', song);
+  expect((await cowriter.get('/dashboard')).waitingDocumentCount).toBe(1);
 });

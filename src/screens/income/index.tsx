@@ -20,7 +20,7 @@ export function IncomeScreen() {
       title={t('incomeSummary')}
       loaded={loaded}
       controls={<TaxYearChips period={period} onChoose={setPeriod} />}
-      footer={loaded.data && <IncomeExports period={period} />}
+      footer={<IncomeExports period={period} />}
     >
       {({ currencies }) =>
         currencies.length > 0 ? (

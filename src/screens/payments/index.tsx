@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '@/components/controls/Chip';
+import { Chip, ChipCloud } from '@/components/controls/Chip';
 import { GrowthCards } from '@/components/money/GrowthCards';
 import { MoneyToCome } from '@/components/money/MoneyToCome';
 import { PaymentRow } from '@/components/money/PaymentRow';
@@ -18,10 +18,10 @@ export function PaymentsScreen() {
   const { data } = loaded;
   const overview = data && (
     <>
-      <ChipRow>
+      <ChipCloud>
         <Chip icon="receipt" label={t('statementsTitle')} onPress={() => router.push('/statements')} />
         <Chip icon="calculator" label={t('incomeSummary')} onPress={() => router.push('/income')} />
-      </ChipRow>
+      </ChipCloud>
       <Columns>
         <Column>
           <MoneyToCome next={data.next} balance={data} />
