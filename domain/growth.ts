@@ -3,7 +3,7 @@ import { isWithin, monthPeriod, twoDigits, yearBefore, yearOf, yearPeriod, type 
 import { amountOf } from './payments';
 
 /** Royalties in one currency, counted on the day that they were paid. */
-export interface Receipt {
+interface Receipt {
   paidAt: string;
   amountCents: number;
 }

@@ -8,7 +8,7 @@ import { counted, moneyText, printResult, tableOf } from '../output';
 const MEMBERS_OWN_FAULTS = ['invalid', 'conflict', 'not_found', 'too_large'];
 
 /** What became of one member's payment. */
-export interface PaymentOutcome extends Money {
+interface PaymentOutcome extends Money {
   member: string;
   outcome: string;
   cause?: string;

@@ -8,7 +8,7 @@ export function DocumentsLink({ waiting }: { waiting: number }) {
   return (
     <RowCard
       leading={waiting > 0 ? <IconTile icon="create" tone="waiting" /> : <IconTile icon="document-text" />}
-      title={t('dashboardDocuments')}
+      title={t('documentsTitle')}
       subtitle={waiting > 0 ? t('dashboardToSign', { count: waiting }) : t('dashboardNothingToSign')}
       onPress={() => router.push('/documents')}
     />

@@ -9,7 +9,7 @@ export function NothingReported({ hasSongs }: { hasSongs: boolean }) {
     return <EmptyNotice icon="radio" title={t('dashboardNoUsages')} text={t('dashboardNoUsagesHint')} />;
   return (
     <EmptyNotice icon="musical-notes" title={t('dashboardNoSongs')} text={t('dashboardNoSongsHint')}>
-      <PillButton icon="add" label={t('dashboardRegister')} onPress={() => router.push('/register')} />
+      <PillButton icon="add" label={t('registerSong')} onPress={() => router.push('/register')} />
     </EmptyNotice>
   );
 }
