@@ -23,7 +23,10 @@ void runOffice({
     const { getAuth, signInWithEmailAndPassword } = await import('firebase/auth');
     const auth = getAuth(initializeApp({ apiKey: setting('SONGTALLY_API_KEY') }));
     const [email, password] = [setting('SONGTALLY_OPERATOR_EMAIL'), setting('SONGTALLY_OPERATOR_PASSWORD')];
-    return (await signInWithEmailAndPassword(auth, email, password)).user;
+    const { user } = await signInWithEmailAndPassword(auth, email, password).catch((cause: Error) => {
+      throw new Error(`The operator ${email} cannot sign in. ${cause.message}`, { cause });
+    });
+    return user;
   },
   async adminApp() {
     const { initializeApp } = await import('firebase-admin/app');

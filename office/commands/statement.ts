@@ -44,10 +44,10 @@ export function addStatementCommands(program: Command, office: OfficeClient) {
     summary: 'Take back a statement that is in no payment.',
     example: 'statement withdraw --member writer@example.org --ref 2026-Q1',
   })
-    .addOption(memberOption().conflicts('allMembers'))
-    .option('--all-members', 'every member of the distribution')
+    .addOption(memberOption().conflicts('all'))
+    .option('--all', 'every member of the distribution')
     .addOption(refOption().makeOptionMandatory())
-    .action(async ({ member, allMembers, ref, json }) => {
+    .action(async ({ member, all, ref, json }) => {
       if (member) {
         const gone = await office.send(withdrawStatement, { member, ref });
         return printResult(
@@ -56,7 +56,7 @@ export function addStatementCommands(program: Command, office: OfficeClient) {
           `Withdrawn: statement for ${gone.member}, ${figuresText([gone])}.`,
         );
       }
-      if (!allMembers) throw new Refusal('invalid', 'Give --member, or --all-members for a distribution.');
+      if (!all) throw new Refusal('invalid', 'Give --member, or --all for a distribution.');
       const { withdrawAll } = await import('../statements/publishing');
       const gone = await withdrawAll(office, await office.list(listStatements, { ref }));
       if (gone.length === 0) throw new Refusal('not_found', `No member has a statement ${ref}.`);

@@ -8,27 +8,16 @@ const ERROR_VALUE = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL)!)$/;
 const TEXT_GUARD = /^'(?=[=+\-@])|^="(.*)"$/;
 const MAY_BE_UNTIDY = /[^ -~]|^[ '=]| ( |$)/;
 
-/** FNV-1a, cut to a small integer: a Map finds one several times faster than text that was just parsed. */
-function hashOf(text: string) {
-  let hash = 0x811c9dc5 | 0;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return hash >>> 2;
-}
-
 /** A column as it is gathered: each distinct cell once, and for each line its cell's code. */
 export function createCellStore() {
-  const known = new Map<number, number>();
+  // An object finds text that was just parsed faster than a Map, and keeps no hold on the text around it.
+  const noCodes = () => Object.create(null) as Record<Cell, number>;
+  let [textCodes, numberCodes] = [noCodes(), noCodes()];
   const cells: Cell[] = [];
   let codes = new Int32Array(1024);
 
-  function codeOf(cell: Cell) {
-    let key = hashOf(String(cell));
-    for (let code; (code = known.get(key)) !== undefined; key++) if (cells[code] === cell) return code;
-    // A slice of the file's text would keep all the text around it in memory.
-    const copy = typeof cell === 'string' ? ` ${cell}`.slice(1) : cell;
-    known.set(key, cells.length);
-    return cells.push(copy) - 1;
-  }
+  const codeOf = (cell: Cell) =>
+    ((typeof cell === 'string' ? textCodes : numberCodes)[cell] ??= cells.push(cell) - 1);
 
   function put(row: number, cell: Cell) {
     if (row === codes.length) {
@@ -40,7 +29,7 @@ export function createCellStore() {
   }
 
   function finish() {
-    known.clear();
+    textCodes = numberCodes = noCodes();
     return { cells, codeAt: (row: number) => codes[row]! };
   }
   return { codeOf, put, finish };

@@ -57,6 +57,23 @@ export function withdrawAll(office: OfficeClient, statements: readonly Published
   );
 }
 
+async function distribute(office: OfficeClient, publications: Publication[], leaving: PublishedStatement[]) {
+  const conflicts = await workThrough('Checking', publications, (one) => rehearse(office, one));
+  refuseConflicts([...compact(conflicts), ...heldByPayments(leaving)]);
+  try {
+    const statements = await workThrough('Publishing', publications, (one) =>
+      office.sendPatiently(publishStatement, one),
+    );
+    return { statements, withdrawn: await withdrawAll(office, leaving) };
+  } catch (error) {
+    if (!(error instanceof OfficeError)) throw error;
+    throw new OfficeError(
+      error.code,
+      `${error.message}\nThe distribution is unfinished. Run this again to finish it.`,
+    );
+  }
+}
+
 /** Publishes a statement or a distribution. A repeat changes nothing, so a second run finishes a first. */
 export async function publishFile(
   office: OfficeClient,
@@ -82,16 +99,12 @@ export async function publishFile(
   }
 
   const publications = await stageDrafts(office, drafts, terms);
-  if (isDistribution) {
-    const conflicts = await workThrough('Checking', publications, (publication) =>
-      rehearse(office, publication),
-    );
-    refuseConflicts([...compact(conflicts), ...heldByPayments(withdrawn)]);
-  }
-  const statements = await workThrough('Publishing', publications, (publication) =>
-    office.sendPatiently(publishStatement, publication),
-  );
-  return { isDistribution, statements, withdrawn: await withdrawAll(office, withdrawn) };
+  if (isDistribution) return { isDistribution, ...(await distribute(office, publications, withdrawn)) };
+  return {
+    isDistribution,
+    statements: [await office.sendPatiently(publishStatement, publications[0]!)],
+    withdrawn,
+  };
 }
 
 export type PublishedFile = Awaited<ReturnType<typeof publishFile>>;

@@ -12,6 +12,15 @@ const ON_AIR = ['channel_type=radio', 'channel=Onda Norte', 'country=ES', 'curre
   cell,
 ]);
 
+const publishing = (file, { email }) => [
+  'statement',
+  'publish',
+  file,
+  `--member=${email}`,
+  '--ref=S1',
+  ...ON_AIR,
+];
+
 async function writer(details?) {
   const member = await newMember(details);
   return { ...member, songs: await importSongs(member, ['Low Tide', '=Sum']) };
@@ -60,17 +69,7 @@ test('a statement is published, exported, read back as the same, and withdrawn',
 test('a faulty file writes nothing, and its faults are the only JSON on standard output', async () => {
   const member = await writer();
   const file = csv('title,played_at,amount', 'Low Tide,2024-11,1', 'High Tide,2024-11,1');
-  const run = await runOfficeCommand(
-    'statement',
-    'publish',
-    file,
-    '--member',
-    member.email,
-    '--ref',
-    'S1',
-    ...ON_AIR,
-    '--json',
-  );
+  const run = await runOfficeCommand(...publishing(file, member), '--json');
   expect(run.ok).toBe(false);
   expect(JSON.parse(run.stdout)).toMatchObject({
     code: 'invalid',
@@ -83,17 +82,18 @@ test('a statement too large for one request arrives whole', async () => {
   const member = await writer();
   const lines = LIMITS.linesPerPart * 3 + 1;
   const file = csv('title,played_at,amount', Array(lines).fill('Low Tide,2024-11,0.0000004'));
-  const published = await officeJson(
-    'statement',
-    'publish',
-    file,
-    '--member',
-    member.email,
-    '--ref',
-    'S1',
-    ...ON_AIR,
-  );
+  const published = await officeJson(...publishing(file, member));
   expect(published).toMatchObject({ lines, totalCents: 6 });
+});
+
+test('a channel in two letter cases is one, across statements too', async () => {
+  const member = await writer();
+  await publishLines(member, 'S0', [
+    { songId: member.songs['Low Tide'], playedAt: '2024-10', channel: 'ONDA NORTE' },
+  ]);
+  await officeJson(...publishing(csv('title,played_at,amount', 'Low Tide,2024-11,1'), member));
+  const { channels } = await member.get('/reports/broadcast?from=2024-01-01&to=2024-12-31');
+  expect(channels.radio).toMatchObject([{ channel: 'Onda Norte', plays: 2 }]);
 });
 
 describe('a distribution', () => {
@@ -139,7 +139,7 @@ describe('a distribution', () => {
     await publish(corrected, '--replace');
     expect(await totals()).toEqual({ [first.email]: 100, [second.email]: 500 });
 
-    await officeJson('statement', 'withdraw', '--ref', ref, '--all-members');
+    await officeJson('statement', 'withdraw', '--ref', ref, '--all');
     expect(await totals()).toEqual({});
   });
 
