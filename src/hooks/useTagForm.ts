@@ -1,5 +1,7 @@
 import { differenceBy, partition } from 'es-toolkit';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { announce } from '@/store/noticeStore';
 import { localDate } from '@/utils/localDate';
 import { yearOf } from '@domain/calendar';
 import {
@@ -17,6 +19,7 @@ export const reviewTagsToday = (tags: readonly Tag[]) => reviewTags(tags, yearOf
 
 /** Tags as they are being edited. What stands in a field counts, whether or not it has been added yet. */
 export function useTagForm(saved: readonly Tag[]) {
+  const { t } = useTranslation();
   // What the member has not touched follows `saved`, which may be refreshed after the form opens.
   const [inFields, inLists] = partition(saved, ({ kind }) => TAGS_PER_SONG[kind] === 1);
   const [added = inLists, setAdded] = useState<Tag[]>();
@@ -27,6 +30,7 @@ export function useTagForm(saved: readonly Tag[]) {
   const textOf = (kind: TagKind) => typed[kind] ?? tagsOfKind(inFields, kind)[0]?.value ?? '';
   const typedTags = TAG_KINDS.map((kind) => tidyTag({ kind, value: textOf(kind) }));
   const { tags, problems } = reviewTagsToday([...added, ...typedTags.filter(({ value }) => value)]);
+  const isValid = problems.length === 0;
 
   function type(kind: TagKind, text: string) {
     setTyped({ ...typed, [kind]: text });
@@ -35,7 +39,9 @@ export function useTagForm(saved: readonly Tag[]) {
   /** Shows every problem, and tells whether there is none. */
   function check() {
     setTypingIn(undefined);
-    return problems.length === 0;
+    // The field at fault may be scrolled out of sight.
+    if (!isValid) announce({ kind: 'failed', message: t('failureInvalid') });
+    return isValid;
   }
   /** A tag that breaks a limit stays in its field, under the reason. */
   function add(tag: Tag) {
@@ -48,7 +54,7 @@ export function useTagForm(saved: readonly Tag[]) {
   const remove = (tag: Tag) => setAdded(differenceBy(added, [tag], tagKey));
   const problemOf = (kind: TagKind) => problems.find((problem) => problem.kind === kind && kind !== typingIn);
 
-  return { tags, added, textOf, problemOf, type, add, remove, check };
+  return { tags, isValid, added, textOf, problemOf, type, add, remove, check };
 }
 
 export type TagForm = ReturnType<typeof useTagForm>;

@@ -8,36 +8,51 @@ import { Card } from '../basics/Card';
 import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { ProportionBar } from '../figures/ProportionBar';
-import { Row } from '../rows/Row';
 import { ROLE_KEYS } from './words';
 
 const ROLE_ICONS = { author: 'pencil', composer: 'musical-notes', publisher: 'business' } as const;
 
 type Link = Omit<SongShare, 'partyId'>;
 
-function RoleGroup({ role, shares }: { role: ShareRole; shares: Link[] }) {
+/** Unlike a row of a list, it never cuts a name short. */
+function PartyShare({ name, ipiNumber, isMember, percent }: Link) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const standing = compact([ipiNumber && `IPI ${ipiNumber}`, !isMember && t('nonMember')]).join(' · ');
+  return (
+    <View accessible style={styles.share}>
+      <View style={styles.line}>
+        <View style={styles.party}>
+          <Words variant="strong">{name}</Words>
+          {standing !== '' && (
+            <Words variant="small" tone="muted">
+              {standing}
+            </Words>
+          )}
+        </View>
+        <Words variant="strong" tabular>
+          {formats.percent(percent)}
+        </Words>
+      </View>
+      <ProportionBar proportion={percent / 100} />
+    </View>
+  );
+}
+
+function RoleGroup({ role, shares }: { role: ShareRole; shares: Link[] }) {
+  const { t } = useTranslation();
   if (shares.length === 0) return null;
   const heading = t(ROLE_KEYS[role].group);
   return (
     <View role="group" aria-label={heading}>
-      <View style={styles.heading}>
+      <View style={styles.line}>
         <Icon name={ROLE_ICONS[role]} size={15} />
         <Words role="heading" aria-level={3} variant="control" tone="accent">
           {heading}
         </Words>
       </View>
-      {shares.map(({ name, ipiNumber, isMember, percent }, index) => (
-        <Row
-          key={index}
-          title={name}
-          subtitle={compact([ipiNumber && `IPI ${ipiNumber}`, !isMember && t('nonMember')]).join(' · ')}
-          figure={formats.percent(percent)}
-          style={styles.share}
-        >
-          <ProportionBar proportion={percent / 100} />
-        </Row>
+      {shares.map((share, index) => (
+        <PartyShare key={index} {...share} />
       ))}
     </View>
   );
@@ -55,6 +70,7 @@ export function OwnershipChain({ shares }: { shares: readonly Link[] }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  share: { paddingVertical: 7 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  share: { gap: 6, paddingVertical: 7 },
+  party: { flex: 1 },
 });

@@ -26,7 +26,11 @@ interface RepertoireCountProps {
 /** How many songs the filter finds, and the way to select among them. */
 export function RepertoireCount({ total, filter, selection }: RepertoireCountProps) {
   const { t } = useTranslation();
-  const finding = useSubmit(everyPage, { isReadOnly: true, onDone: selection.include });
+  const finding = useSubmit(everyPage, {
+    isReadOnly: true,
+    onDone: selection.include,
+    messages: { offline: t('connectForMore') },
+  });
 
   function handleSelectAll() {
     if (total <= SONGS_PER_TAGGING) finding.submit(filter);

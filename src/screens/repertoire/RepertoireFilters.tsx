@@ -10,8 +10,12 @@ import { FacetChips } from '@/components/filters/FacetChips';
 import { ChoiceRow } from '@/components/sheets/ChoiceList';
 import { Sheet } from '@/components/sheets/Sheet';
 import { SONG_STATUS_LOOKS } from '@/components/songs/SongStatusBadge';
+import { useAnswer } from '@/hooks/useAnswer';
+import { listFacets } from '@domain/calls/facets';
 import { SONG_STATUSES, type SongStatus } from '@domain/songStatus';
 import type { RepertoireView } from './useRepertoireView';
+
+const TAGS_OFFERED = 8;
 
 function StatusChip({ view: { statuses, choose } }: { view: RepertoireView }) {
   const { t } = useTranslation();
@@ -49,6 +53,7 @@ function StatusChip({ view: { statuses, choose } }: { view: RepertoireView }) {
 
 export function RepertoireFilters({ view }: { view: RepertoireView }) {
   const { t } = useTranslation();
+  const commonTags = useAnswer(listFacets, {}).data?.tags.slice(0, TAGS_OFFERED);
   return (
     <>
       <SearchField
@@ -58,7 +63,11 @@ export function RepertoireFilters({ view }: { view: RepertoireView }) {
       />
       <ChipRow>
         <StatusChip view={view} />
-        <FacetChips facets={view.facets} onChange={(facets) => view.choose({ facets })} />
+        <FacetChips
+          facets={view.facets}
+          suggested={commonTags}
+          onChange={(facets) => view.choose({ facets })}
+        />
       </ChipRow>
     </>
   );

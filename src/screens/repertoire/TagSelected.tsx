@@ -29,9 +29,9 @@ export function TagSelected({ songs, onEnd }: { songs: ListedSong[]; onEnd: () =
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const [remove, setRemove] = useState<Tag[]>([]);
-  const [overfull, setOverfull] = useState<ReturnType<typeof firstOverfull>>();
   const form = useTagForm([]);
   const count = songs.length;
+  const overfull = isOpen && form.isValid ? firstOverfull(songs, form.tags, remove) : undefined;
   const isTooMany = count > SONGS_PER_TAGGING;
   const tagging = useSubmit(
     () => send(tagSongs, { songIds: songs.map(({ id }) => id), add: form.tags, remove }),
@@ -43,12 +43,6 @@ export function TagSelected({ songs, onEnd }: { songs: ListedSong[]; onEnd: () =
     },
   );
 
-  function handleApply() {
-    const isValid = form.check();
-    const found = isValid ? firstOverfull(songs, form.tags, remove) : undefined;
-    setOverfull(found);
-    if (isValid && !found) tagging.submit();
-  }
   return (
     <>
       {isTooMany && <FieldError message={t('tooManySelected', { limit: SONGS_PER_TAGGING })} />}
@@ -70,9 +64,9 @@ export function TagSelected({ songs, onEnd }: { songs: ListedSong[]; onEnd: () =
         {overfull && <FieldError message={`${overfull.title}: ${tagProblemText(t, overfull.problem)}`} />}
         <PillButton
           label={t('apply')}
-          disabled={form.tags.length + remove.length === 0}
+          disabled={form.tags.length + remove.length === 0 || overfull !== undefined}
           isBusy={tagging.isPending}
-          onPress={handleApply}
+          onPress={() => form.check() && tagging.submit()}
         />
       </Sheet>
     </>

@@ -8,6 +8,14 @@ import { writeDuration } from '@domain/duration';
 import type { Locale } from '@domain/locales';
 import { songLanguageName } from '@domain/songLanguages';
 
+/** A much-covered song has hundreds. */
+const ISRCS_SHOWN = 8;
+
+function isrcList(isrcs: string[]) {
+  const shown = isrcs.slice(0, ISRCS_SHOWN).join('\n');
+  return isrcs.length > ISRCS_SHOWN ? `${shown}\n+${isrcs.length - ISRCS_SHOWN}` : shown;
+}
+
 export function SongFacts({ song }: { song: SongDetail }) {
   const { t, i18n } = useTranslation();
   const { durationSec, language, can } = song;
@@ -15,7 +23,7 @@ export function SongFacts({ song }: { song: SongDetail }) {
     [t('altTitle'), song.altTitle],
     ['ISWC', song.iswc],
     [t('workCode'), song.workCode],
-    ['ISRC', song.isrcs.join('\n')],
+    ['ISRC', isrcList(song.isrcs)],
     [t('duration'), durationSec === null ? null : writeDuration(durationSec)],
     [t('songLanguage'), language && songLanguageName(language, i18n.language as Locale)],
     [t('facetGenre'), song.genre],
