@@ -142,13 +142,15 @@ export const setSongTags = defineCall({
 export const tagSongs = defineCall({
   method: 'POST',
   path: '/songs/tags',
-  input: z.object({
-    songIds: z
-      .array(idSchema)
-      .min(1)
-      .max(SONGS_PER_TAGGING, `at most ${SONGS_PER_TAGGING} songs can be tagged in one step`),
-    add: sentTagsSchema.default([]),
-    remove: sentTagsSchema.default([]),
-  }),
+  input: z
+    .object({
+      songIds: z
+        .array(idSchema)
+        .min(1)
+        .max(SONGS_PER_TAGGING, `at most ${SONGS_PER_TAGGING} songs can be tagged in one step`),
+      add: sentTagsSchema.default([]),
+      remove: sentTagsSchema.default([]),
+    })
+    .refine(({ add, remove }) => add.length + remove.length > 0, 'Name tags to add or remove.'),
   output: z.object({ songs: z.int() }),
 });

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { Received } from '@domain/calls/call';
 import type { approveSong, rejectSong } from '@domain/calls/office/songs';
 import { REGISTRATION_CERTIFICATE } from '@domain/calls/songs';
@@ -7,7 +8,7 @@ import { today } from '../backend';
 import { withCertification } from '../certifications/certify';
 import { registrationCertificatePdf } from '../documents/pdf';
 import type { OfficeContext } from '../http/callers';
-import { readMember } from '../members/member';
+import { memberDocument, readMember } from '../members/member';
 import { auditOf } from '../songs/audit';
 import { changeSong } from '../songs/change';
 import { dossierOf } from '../songs/dossier';
@@ -18,18 +19,20 @@ import { registeredLetter, rejectedLetter } from './letters';
 import { mailTo } from './notify';
 
 /** Several members' catalogues may list one work, but it is registered through the app only once. */
-async function requireUnusedIswc(context: OfficeContext, iswc: string) {
-  const { docs } = await songCollection(context).where('iswc', '==', iswc).get();
+async function requireUnusedIswc(context: OfficeContext, transaction: Transaction, iswc: string) {
+  const { docs } = await transaction.get(songCollection(context).where('iswc', '==', iswc));
   const twin = docs.map(toSong).find((song) => song?.submission);
   if (twin) throw new Refusal('conflict', `${iswc} is already the ISWC of "${twin.title}" (${twin.id}).`);
 }
 
 export async function approve(context: OfficeContext, input: Received<typeof approveSong>) {
-  const approved = await changeSong(context, input.id, async (standing) => {
+  const approved = await changeSong(context, input.id, async (standing, transaction) => {
     const moved = moveSong(context, existingSong(standing), 'registered');
     const { iswc = null, workCode = moved.workCode } = input;
     const song = { ...moved, iswc, workCode };
-    if (iswc) await requireUnusedIswc(context, iswc);
+    if (iswc) await requireUnusedIswc(context, transaction, iswc);
+    // Holds their repertoires still, so that two approvals at once cannot give out one code.
+    await transaction.getAll(...holdersOf(song).map((memberId) => memberDocument(context, memberId)));
     await requireOwnIdentifiers(context, [song]);
 
     const { locale } = await readMember(context, song.ownerId);

@@ -1,4 +1,5 @@
 import { difference, groupBy, isEqual, union, xor } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 import { followFirstTags } from '@domain/tags';
 import type { Backend } from '../backend';
 import { writeDocuments } from '../documents/document';
@@ -56,7 +57,7 @@ function writeSong(backend: Backend, writer: Writer, { id, before, after }: Revi
 export function changeSongs<After extends Standing>(
   backend: Backend,
   songIds: readonly string[],
-  decide: (songs: Standing[]) => Decided<{ songs: After[] }>,
+  decide: (songs: Standing[], transaction: Transaction) => Decided<{ songs: After[] }>,
   options?: { moreFollows: boolean },
 ): Promise<After[]> {
   return changeRepertoires(
@@ -65,7 +66,7 @@ export function changeSongs<After extends Standing>(
       const standing = (
         await transaction.getAll(...songIds.map((id) => songCollection(backend).doc(id)))
       ).map(toSong);
-      const { songs, alongside = [] } = await decide(standing);
+      const { songs, alongside = [] } = await decide(standing, transaction);
       const revisions = songIds
         .map((id, index): Revision => ({ id, before: standing[index] ?? null, after: songs[index] ?? null }))
         .filter(({ before, after }) => before !== after);
@@ -97,10 +98,10 @@ export type Decided<Outcome> =
 export async function changeSong<After extends Standing>(
   backend: Backend,
   songId: string,
-  decide: (song: Standing) => Decided<{ song: After }>,
+  decide: (song: Standing, transaction: Transaction) => Decided<{ song: After }>,
 ): Promise<After> {
-  const [changed] = await changeSongs(backend, [songId], async ([standing = null]) => {
-    const { song, alongside } = await decide(standing);
+  const [changed] = await changeSongs(backend, [songId], async ([standing = null], transaction) => {
+    const { song, alongside } = await decide(standing, transaction);
     return { songs: [song], alongside };
   });
   return changed as After;

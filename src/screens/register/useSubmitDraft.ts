@@ -1,8 +1,9 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSubmit } from '@/hooks/useSubmit';
+import { failureCodeOf } from '@/services/failure';
 import { send } from '@/services/server';
-import { discardDraft, NEW_SONG_SLOT, savedDraft } from '@/store/draftStore';
+import { discardDraft, NEW_SONG_SLOT, savedDraft, saveDraft } from '@/store/draftStore';
 import { finishUpload } from '@/store/draftUpload';
 import { toEntry } from '@/utils/draftEntry';
 import { submitSong } from '@domain/calls/registration';
@@ -12,14 +13,23 @@ export function useSubmitDraft(slot: string) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
 
-  async function submitDraft() {
+  async function sendDraft() {
     await finishUpload(slot);
     const draft = savedDraft(slot);
     return (
       draft && send(submitSong, { ...toEntry(draft, i18n.language as Locale), typedName: draft.typedName })
     );
   }
-  return useSubmit(submitDraft, {
+
+  /** An upload expires after a day, and a draft may be older. */
+  function uploadAfresh(error: unknown) {
+    const draft = savedDraft(slot);
+    if (failureCodeOf(error) !== 'unsupported_file' || !draft?.attachment?.uri) throw error;
+    saveDraft(slot, { ...draft, attachment: { ...draft.attachment, partIds: [] } });
+    return sendDraft();
+  }
+
+  return useSubmit(() => sendDraft().catch(uploadAfresh), {
     messages: { conflict: t('alreadySubmitted'), unsupported_file: t('chooseFileAgain') },
     onDone(song) {
       if (!song) return;
