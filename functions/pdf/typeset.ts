@@ -21,10 +21,18 @@ function intoWords(characters: Run[]): Run[][] {
 }
 
 export function createTypesetter(pdf: PDFKit.PDFDocument) {
+  const printedWidth = ({ font, text }: Run, style: TypeStyle) =>
+    pdf.font(font, style.size).widthOfString(text, featuresOf(style));
+
+  // Shaping is slow, so lines are broken by the widths of single letters, each shaped once.
+  const letterWidths = new Map<string, number>();
+  function letterWidth(letter: Run, style: TypeStyle) {
+    const key = `${letter.font.postscriptName} ${style.size} ${style.isFigure} ${letter.text}`;
+    if (!letterWidths.has(key)) letterWidths.set(key, printedWidth(letter, style));
+    return letterWidths.get(key)!;
+  }
   const widthOf = (runs: Run[], style: TypeStyle) =>
-    sumBy(joinRuns(runs), ({ font, text }) =>
-      pdf.font(font, style.size).widthOfString(text, featuresOf(style)),
-    );
+    sumBy(runs, ({ font, text }) => sumBy([...text], (letter) => letterWidth({ font, text: letter }, style)));
 
   function breakParagraph(characters: Run[], style: TypeStyle, width: number): Run[][] {
     if (widthOf(characters, style) <= width) return [characters];
@@ -34,15 +42,12 @@ export function createTypesetter(pdf: PDFKit.PDFDocument) {
     let line: Run[] = [];
     let used = 0;
     const lines = [line];
-    /** Counts the kerning against the line's last character too. */
-    const widthAdded = (piece: Run[]) =>
-      widthOf([...line.slice(-1), ...piece], style) - widthOf(line.slice(-1), style);
     for (const piece of pieces) {
-      if (used > 0 && used + widthAdded(withoutEndSpace(piece)) > width) {
+      if (used > 0 && used + widthOf(withoutEndSpace(piece), style) > width) {
         lines.push((line = []));
         used = 0;
       }
-      used += widthAdded(piece);
+      used += widthOf(piece, style);
       line.push(...piece);
     }
     return lines.map(withoutEndSpace);
@@ -57,8 +62,9 @@ export function createTypesetter(pdf: PDFKit.PDFDocument) {
         .flatMap((paragraph) => breakParagraph(chooseFonts(paragraph, style.weight), style, width)),
 
     print(line: Run[], style: TypeStyle, box: { left: number; width: number; baseline: number }) {
-      let left = style.isFigure ? box.left + box.width - widthOf(line, style) : box.left;
-      for (const run of joinRuns(line)) {
+      const runs = joinRuns(line).map((run) => ({ ...run, width: printedWidth(run, style) }));
+      let left = style.isFigure ? box.left + box.width - sumBy(runs, ({ width }) => width) : box.left;
+      for (const run of runs) {
         pdf
           .font(run.font, style.size)
           .fillColor(style.colour)
@@ -67,7 +73,7 @@ export function createTypesetter(pdf: PDFKit.PDFDocument) {
             lineBreak: false,
             baseline: 'alphabetic',
           });
-        left += widthOf([run], style);
+        left += run.width;
       }
     },
   };
