@@ -31,12 +31,12 @@ export function updateReferences(
   for (const key of difference(had, has)) writer.delete(document(key));
 }
 
-async function pageOfMembers(backend: Backend, key: string | undefined, cursor: string | undefined) {
+async function pageOfMembers(backend: Backend, key: string | undefined, lastId: string | undefined) {
   const matching = key
     ? backend.db.collection('references').where('key', '==', key)
     : memberCollection(backend);
   const ordered = matching.orderBy('__name__').limit(PAGE_SIZE);
-  const { docs } = await (cursor ? ordered.startAfter(readCursor(cursor, EDITION, idSchema)) : ordered).get();
+  const { docs } = await (lastId ? ordered.startAfter(lastId) : ordered).get();
   const snapshots = docs.map(async (found) =>
     key
       ? backend.readDocument(memberDocument(backend, recordOf<{ memberId: string }>(found).memberId))
@@ -55,9 +55,10 @@ export async function pageOfLedgers(
   kind: EntryKind,
   { member: memberKey, ref, cursor }: { member?: string; ref?: string; cursor?: string },
 ) {
+  const lastId = cursor && readCursor(cursor, EDITION, idSchema);
   const { members, nextCursor } = memberKey
     ? { members: [await findMember(backend, memberKey)], nextCursor: null }
-    : await pageOfMembers(backend, ref && keyOf(kind, ref), cursor);
+    : await pageOfMembers(backend, ref && keyOf(kind, ref), lastId);
   const ledgers = members.map(async (member) => ({ member, ledger: await readLedger(backend, member) }));
   return { ledgers: await Promise.all(ledgers), nextCursor };
 }

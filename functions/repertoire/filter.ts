@@ -1,7 +1,9 @@
 import { groupBy } from 'es-toolkit';
-import { tagKey, type Tag } from '@domain/tags';
+import { tagKey, tagsOfKind, type Tag } from '@domain/tags';
 import { compareNames } from '@domain/text';
 import type { RepertoireRow } from './row';
+
+const COMMON_TAGS_A_KIND = 3;
 
 export interface SongFilter {
   tag: Tag[];
@@ -37,4 +39,12 @@ export function partiesInUse(rows: readonly RepertoireRow[]) {
     ({ id }) => id,
     ({ name }) => name,
   ).map(({ id, name, songs }) => ({ id, name, songs }));
+}
+
+/** A few tags to offer as chips. Release years are left out, as beside a period they would read as one. */
+export function commonTags(rows: readonly RepertoireRow[]): Tag[] {
+  const inUse = tagsInUse(rows).map(({ kind, value }) => ({ kind, value }));
+  return (['album', 'custom', 'genre'] as const).flatMap((kind) =>
+    tagsOfKind(inUse, kind).slice(0, COMMON_TAGS_A_KIND),
+  );
 }

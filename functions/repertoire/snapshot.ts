@@ -5,13 +5,11 @@ import { memberDocument, readMember, toMember, type Member } from '../members/me
 import { recordOf } from '../storage/documents';
 import { keepPacks, releasePacks } from '../storage/packs';
 import { readValue, writeValues } from '../storage/values';
-import { tagsInUse } from './filter';
+import { commonTags } from './filter';
 import { rowCollection, type RepertoireRow } from './row';
 import { searchIndexOf } from './search';
 
 // A snapshot is all of a member's rows in one pack. The rows are the truth; it can always be rebuilt.
-
-const COMMON_TAGS = 8;
 
 /** The little that most reports need of a repertoire, by song number. */
 export interface SongLabels {
@@ -23,9 +21,7 @@ export interface SongLabels {
 const labelsOf = (rows: RepertoireRow[]): SongLabels => ({
   songIds: rows.map(({ songId }) => songId),
   titles: rows.map(({ title }) => title),
-  commonTags: tagsInUse(rows)
-    .slice(0, COMMON_TAGS)
-    .map(({ kind, value }) => ({ kind, value })),
+  commonTags: commonTags(rows),
 });
 
 async function rowsChangedAfter(backend: Backend, memberId: string, revision: number) {

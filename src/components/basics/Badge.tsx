@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PILL_RADIUS, type Tone } from '@/constants/look';
-import { usePalette } from '@/hooks/usePalette';
+import { useWellColour } from '@/hooks/useWellColour';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
@@ -8,7 +8,7 @@ import { Words } from './Words';
 export function Badge({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }) {
   return (
     <View style={styles.line}>
-      <View style={[styles.badge, { backgroundColor: usePalette().well }]}>
+      <View style={[styles.badge, { backgroundColor: useWellColour() }]}>
         <Icon name={icon} size={13} tone={tone} />
         <Words variant="caption" tone={tone} tabular style={styles.label}>
           {label}

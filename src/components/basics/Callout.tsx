@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, WELL_RADIUS, type Tone } from '@/constants/look';
-import { usePalette } from '@/hooks/usePalette';
+import { useWellColour } from '@/hooks/useWellColour';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
@@ -14,7 +14,7 @@ interface CalloutProps {
 /** Something that the member should know here. */
 export function Callout({ icon = 'information-circle', tone = 'accent', title, text }: CalloutProps) {
   return (
-    <View style={[styles.callout, { backgroundColor: usePalette().well }]}>
+    <View style={[styles.callout, { backgroundColor: useWellColour() }]}>
       <Icon name={icon} tone={tone} size={18} />
       <View style={styles.words}>
         {title && (

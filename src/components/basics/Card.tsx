@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CARD_RADIUS, GAP, MARGIN } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
+import { IsOnCard } from '@/hooks/useWellColour';
 import { Words } from './Words';
 
 interface CardProps extends ViewProps {
@@ -26,7 +27,7 @@ export function Card({ heading, action, children, style, ...view }: CardProps) {
           <View style={styles.action}>{action}</View>
         </View>
       )}
-      {children}
+      <IsOnCard value>{children}</IsOnCard>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GAP, MARGIN, PILL_RADIUS } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
+import { useWellColour } from '@/hooks/useWellColour';
 import { Icon, type IconName } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { Tappable, type TappableProps } from './Tappable';
@@ -21,11 +22,12 @@ interface ChipProps extends TappableProps {
 
 export function Chip({ label, icon, endIcon, isOn, role, ...tappable }: ChipProps) {
   const palette = usePalette();
+  const well = useWellColour();
   const tone = isOn ? 'onAccent' : 'muted';
   const isChoice = isOn !== undefined && role !== 'button';
   return (
     <Tappable {...(isChoice && { role: role ?? 'checkbox', 'aria-checked': isOn })} {...tappable}>
-      <View style={[styles.pill, { backgroundColor: isOn ? palette.accent : palette.well }]}>
+      <View style={[styles.pill, { backgroundColor: isOn ? palette.accent : well }]}>
         {icon && <Icon name={icon} size={15} tone={tone} />}
         <Words variant="control" tone={isOn ? tone : 'text'} numberOfLines={1} style={styles.label}>
           {label}

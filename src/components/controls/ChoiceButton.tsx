@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { GAP, WELL_RADIUS } from '@/constants/look';
-import { usePalette } from '@/hooks/usePalette';
+import { useWellColour } from '@/hooks/useWellColour';
 import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { Tappable } from './Tappable';
@@ -14,7 +14,7 @@ interface ChoiceButtonProps {
 
 /** Looks like a field, and opens a picker. */
 export function ChoiceButton({ label, value, placeholder = '', onPress }: ChoiceButtonProps) {
-  const backgroundColor = usePalette().well;
+  const backgroundColor = useWellColour();
   return (
     <Tappable
       aria-label={`${label}: ${value ?? placeholder}`}

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PILL_RADIUS } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
+import { useWellColour } from '@/hooks/useWellColour';
 import { Icon, type IconName } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { Tappable, type TappableProps } from './Tappable';
@@ -24,8 +25,9 @@ export function PillButton({
   ...tappable
 }: PillButtonProps) {
   const palette = usePalette();
+  const well = useWellColour();
   const tone = TONES[kind];
-  const backgroundColor = kind === 'main' ? palette.accent : palette.well;
+  const backgroundColor = kind === 'main' ? palette.accent : well;
   return (
     <Tappable aria-busy={isBusy} {...tappable} style={[styles.button, { backgroundColor }, style]}>
       {isBusy ? (

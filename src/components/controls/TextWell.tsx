@@ -2,6 +2,7 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS, GAP, TOUCH_TARGET, WELL_RADIUS } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
+import { useWellColour } from '@/hooks/useWellColour';
 import { device } from '@/services/handedIn';
 import { MOST_FONT_SCALE } from '../basics/Words';
 
@@ -17,12 +18,13 @@ export interface TextWellProps extends TextInputProps {
 /** A bare text input. It needs an `aria-label`; `TextField` and `SearchField` give it one. */
 export function TextWell({ before, after, isWrong, onFocus, onBlur, style, ...input }: TextWellProps) {
   const palette = usePalette();
+  const well = useWellColour();
   const [isFocused, setFocused] = useState(false);
   const { SheetTextInput } = device();
   const Input = use(IsInSheet) ? SheetTextInput : TextInput;
-  const borderColor = isWrong ? palette.loss : isFocused ? palette.accent : palette.well;
+  const borderColor = isWrong ? palette.loss : isFocused ? palette.accent : well;
   return (
-    <View style={[styles.well, { backgroundColor: palette.well, borderColor }]}>
+    <View style={[styles.well, { backgroundColor: well, borderColor }]}>
       {before}
       <Input
         placeholderTextColor={palette.muted}

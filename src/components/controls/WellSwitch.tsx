@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { WELL_RADIUS } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
+import { translucent } from '@/utils/colour';
 import { Icon, type IconName } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { Tappable } from './Tappable';
 
 const INSET = 3;
+/** The well shades what is under it, so that it shows on a card and on the wash alike. */
+const SHADE = 0.08;
 
 interface WellSwitchProps<Value> {
   label: string;
@@ -29,7 +32,11 @@ export function WellSwitch<Value extends string>({
     ? ({ backgroundColor: palette.accent, tone: 'onAccent' } as const)
     : ({ backgroundColor: palette.scheme === 'dark' ? palette.page : palette.card, tone: 'text' } as const);
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.well, { backgroundColor: palette.well }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.well, { backgroundColor: translucent(palette.text, SHADE) }]}
+    >
       {options.map((option) => {
         const isOn = option.value === value;
         const tone = isOn ? chosen.tone : 'muted';

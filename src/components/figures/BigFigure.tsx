@@ -21,6 +21,7 @@ export function BigFigure({ text, size = 24, tone }: { text: string; size?: numb
       <Words
         tabular
         tone={tone}
+        testID="fitted"
         allowFontScaling={false}
         numberOfLines={1}
         style={[styles.figure, { fontSize, lineHeight: wanted * 1.25 }]}

@@ -43,7 +43,10 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
         locations={[0, 0.6]}
         style={StyleSheet.absoluteFill}
       />
-      <SafeAreaView edges={footer ? undefined : ['top', 'left', 'right']} style={styles.fill}>
+      <SafeAreaView
+        edges={footer && !header.isTab ? undefined : ['top', 'left', 'right']}
+        style={styles.fill}
+      >
         <View style={measure}>
           <PageHeader {...header} />
           <StatusCapsule outdatedSince={loaded?.outdatedSince ?? null} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { CARD_RADIUS, GAP } from '@/constants/look';
-import { usePalette } from '@/hooks/usePalette';
+import { useWellColour } from '@/hooks/useWellColour';
 
 const PULSE_MS = 900;
 
@@ -19,7 +19,7 @@ export type SkeletonShape = keyof typeof SHAPES;
 
 export function Skeleton({ shape }: { shape: SkeletonShape }) {
   const { t } = useTranslation();
-  const backgroundColor = usePalette().well;
+  const backgroundColor = useWellColour();
   const opacity = useSharedValue(0.8);
   useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_MS }), -1, true)), [opacity]);
   const pulsing = useAnimatedStyle(() => ({ opacity: opacity.get() }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GAP, PILL_RADIUS } from '@/constants/look';
 import { useFormats } from '@/hooks/useFormats';
 import { useIsOnline } from '@/hooks/useLoaded';
-import { usePalette } from '@/hooks/usePalette';
+import { useWellColour } from '@/hooks/useWellColour';
 import { localDate, localTime } from '@/utils/localDate';
 import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
@@ -13,7 +13,7 @@ import { Words } from '../basics/Words';
 export function StatusCapsule({ outdatedSince }: { outdatedSince: number | null }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const backgroundColor = usePalette().well;
+  const backgroundColor = useWellColour();
   const isOnline = useIsOnline();
   if (isOnline && outdatedSince === null) return null;
 

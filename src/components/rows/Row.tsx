@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_RADIUS, GAP, type Tone } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
+import { IsOnCard } from '@/hooks/useWellColour';
 import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { Tappable, type TappableProps } from '../controls/Tappable';
@@ -84,7 +85,11 @@ export function Row(props: RowProps) {
 
 /** A row of a list, which is a card of its own. */
 export function RowCard({ style, ...row }: RowProps) {
-  return <Row {...row} style={[styles.card, { backgroundColor: usePalette().card }, style]} />;
+  return (
+    <IsOnCard value>
+      <Row {...row} style={[styles.card, { backgroundColor: usePalette().card }, style]} />
+    </IsOnCard>
+  );
 }
 
 const styles = StyleSheet.create({

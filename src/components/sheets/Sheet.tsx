@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, MARGIN, MEASURE } from '@/constants/look';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { usePalette } from '@/hooks/usePalette';
+import { IsOnCard } from '@/hooks/useWellColour';
 import { Words } from '../basics/Words';
 import { IconButton } from '../controls/IconButton';
 import { IsInSheet } from '../controls/TextWell';
@@ -88,7 +89,9 @@ export function Sheet({ title, isOpen, onClose, isTall = false, children }: Shee
         </Words>
         <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
       </View>
-      <IsInSheet value>{children}</IsInSheet>
+      <IsOnCard value>
+        <IsInSheet value>{children}</IsInSheet>
+      </IsOnCard>
     </View>
   );
   return (
