@@ -20,5 +20,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
-  projects: [{ name: 'e2e', testDir: 'test/e2e' }],
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'test/tour' },
+  ],
 });
