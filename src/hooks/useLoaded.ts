@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { failureCodeOf, isPassing, type FailureCode } from '@/services/failure';
 import { announceFailure } from '@/store/noticeStore';
+import { useSessionStore } from '@/store/sessionStore';
 
 /** What a screen knows of one call. Without `data` it is loading, offline or has failed. */
 export interface Loaded<Data> {
@@ -25,7 +26,8 @@ const isRecent = (fetchedAt: number) => Date.now() - fetchedAt < RECENT_MS;
 /** Refreshes a query when its screen comes back into view, and announces its failures there. */
 export function useLoaded<Data>(query: QueryObserverResult<Data>): Loaded<Data> {
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
+  const isOpen = useSessionStore((session) => session.phase === 'open');
+  const isInView = useIsFocused() && isOpen;
   const { error, dataUpdatedAt, isFetching } = query;
   // What is no longer the member's does not stay on show.
   const data = failureCodeOf(error) === 'not_found' ? undefined : query.data;
@@ -33,14 +35,14 @@ export function useLoaded<Data>(query: QueryObserverResult<Data>): Loaded<Data> 
 
   const handleFocus = useEffectEvent(() => query.isStale && void refresh());
   useEffect(() => {
-    if (isFocused) handleFocus();
-  }, [isFocused]);
+    if (isInView) handleFocus();
+  }, [isInView]);
 
   const handleError = useEffectEvent((code: FailureCode) => announceFailure(code, () => void refresh()));
   useEffect(() => {
     const code = failureCodeOf(error);
-    if (error && isOnline && isFocused && !isFetching && isPassing(code)) return handleError(code);
-  }, [error, isOnline, isFocused, isFetching]);
+    if (error && isOnline && isInView && !isFetching && isPassing(code)) return handleError(code);
+  }, [error, isOnline, isInView, isFetching]);
 
   const failure = !isOnline ? 'offline' : error && !isFetching ? failureCodeOf(error) : null;
   const mayBeOutdated = failure !== null || (isFetching && !isRecent(dataUpdatedAt));

@@ -24,7 +24,7 @@ export function BreakdownScreen({ retry }: ErrorBoundaryProps) {
       contentContainerStyle={styles.content}
     >
       <EmptyNotice icon="warning" title={t('breakdown')} text={t('breakdownHint')}>
-        <PillButton icon="refresh" label={t('breakdownRestart')} onPress={handleRestart} />
+        <PillButton label={t('toDashboard')} onPress={handleRestart} />
       </EmptyNotice>
     </ScrollView>
   );

@@ -14,6 +14,7 @@ import { admittedBearer, type Bearer } from './auth';
 import { inTime } from './deadline';
 import { CallFailure, failureCodeOf } from './failure';
 import { settings } from './handedIn';
+import { awaitRelease } from './heldAnswers';
 
 // The one module that talks to the server.
 
@@ -55,9 +56,10 @@ export const sendAs = <C extends Call>(bearer: Bearer | null, call: C, input: Se
     return answer.data as Answer<C>;
   });
 
-export const send = <C extends Call>(call: C, input: Sent<C>) => sendAs(admittedBearer(), call, input);
+export const send = <C extends Call>(call: C, input: Sent<C>) =>
+  sendAs(admittedBearer(), call, input).finally(awaitRelease);
 
-export async function download<C extends FileCall>(call: C, input: Sent<C>): Promise<FileAnswer> {
+async function fileFrom<C extends FileCall>(call: C, input: Sent<C>): Promise<FileAnswer> {
   const response = await inTime((signal) => request(admittedBearer(), call, input, signal));
   const fileName = response.headers.get(FILE_NAME_HEADER);
   const contentType = response.headers.get('content-type')?.split(';')[0];
@@ -65,3 +67,6 @@ export async function download<C extends FileCall>(call: C, input: Sent<C>): Pro
   const bytes = new Uint8Array(await inTime(() => response.arrayBuffer(), DOWNLOAD_TIMEOUT_MS));
   return { fileName: decodeURIComponent(fileName), contentType, bytes };
 }
+
+export const download = <C extends FileCall>(call: C, input: Sent<C>) =>
+  fileFrom(call, input).finally(awaitRelease);

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
+import { fetchAndSave } from '@/services/savedAnswers';
 import { send } from '@/services/server';
 import { getAccount, updateAccount, type Account } from '@domain/calls/account';
 import type { Locale } from '@domain/locales';
@@ -17,7 +18,10 @@ function keep(account: Account) {
 async function exchange() {
   if (sessionNow().phase !== 'open') return;
   const { locale, isLocaleUnsent } = usePreferencesStore.getState();
-  const account = await (locale && isLocaleUnsent ? send(updateAccount, { locale }) : send(getAccount, {}));
+  // Saved, so that a screen that needs the account opens offline even the first time.
+  const account = await fetchAndSave(getAccount.path, () =>
+    locale && isLocaleUnsent ? send(updateAccount, { locale }) : send(getAccount, {}),
+  );
   if (keep(account) && usePreferencesStore.getState().locale === locale) {
     usePreferencesStore.setState({ locale: account.locale, isLocaleUnsent: false });
   }

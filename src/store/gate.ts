@@ -2,8 +2,9 @@ import i18next from 'i18next';
 import { AppState } from 'react-native';
 import { endSignIn } from '@/services/auth';
 import { device } from '@/services/handedIn';
+import { holdAnswers } from '@/services/heldAnswers';
 import { closeScreens, requirePassword } from './session';
-import { sessionNow, changeSession, type Lapse } from './sessionStore';
+import { changeSession, sessionNow, useSessionStore, type Lapse } from './sessionStore';
 
 const MOST_FAILED_PROMPTS = 3;
 const LOCK_AFTER_MS = 5 * 60_000;
@@ -31,6 +32,18 @@ export async function tryGate() {
   return outcome;
 }
 
+function lock() {
+  closeScreens({ phase: 'locked' });
+  const hasOpened = new Promise<boolean>((resolve) => {
+    const stop = useSessionStore.subscribe(({ phase }) => {
+      if (phase === 'locked') return;
+      stop();
+      resolve(phase === 'open');
+    });
+  });
+  void holdAnswers(hasOpened);
+}
+
 /** Reads two clocks, as the calendar's can be set back and the other may stand still while the phone sleeps. */
 function startStopwatch() {
   const [date, uptime] = [Date.now(), performance.now()];
@@ -43,7 +56,7 @@ export function watchAbsence() {
 
   async function comeBack(awayMs: number) {
     const mustLock = awayMs >= LOCK_AFTER_MS && (await device().biometrics.isOn());
-    if (mustLock && sessionNow().phase === 'open') closeScreens({ phase: 'locked' });
+    if (mustLock && sessionNow().phase === 'open') lock();
     changeSession({ isInBackground: timeAway !== null });
   }
 

@@ -1,16 +1,14 @@
-import { randomInt } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { addMember, listMembers, updateMember } from '@domain/calls/office/members';
 import { listAudit } from '@domain/calls/office/upkeep';
-import { readIpi } from '@domain/identifiers';
 import { localAuth } from '../../dev/backend/deployment';
 import { API_URL } from '../../dev/local';
 import { SAMPLE_OPERATOR } from '../../dev/logins';
 import { choosePassword, freshEmail, signUp, tokenFor } from '../support/accounts';
+import { freshIpi } from '../support/identifiers';
 import { linkIn, mailsTo, mailTo } from '../support/mail';
 import { http, newMember, office } from '../support/society';
 
-const freshIpi = () => readIpi(String(randomInt(1e11))) ?? freshIpi();
 const add = (details) =>
   office.send(addMember, { email: freshEmail(), name: 'Test Writer', role: 'author', ...details });
 const update = ({ email }, changes) => office.send(updateMember, { member: email, ...changes });
@@ -126,6 +124,18 @@ describe('updating a member', () => {
     await member.call('PATCH', '/me', { displayName: 'Chosen' });
     await update(member, { name: 'Third Name' });
     expect(await member.get('/me')).toMatchObject({ partyName: 'Third Name', displayName: 'Chosen' });
+  });
+
+  test('shows in party search', async () => {
+    const [member, colleague] = await Promise.all([add(), newMember()]);
+    const { ipiNumber } = await update(member, {
+      name: 'New Name',
+      role: 'publisher',
+      ipiNumber: freshIpi(),
+    });
+    expect(await colleague.all(`/parties?q=${ipiNumber}`)).toMatchObject([
+      { id: member.partyId, name: 'New Name', type: 'publisher' },
+    ]);
   });
 
   test('keeps them out while they are disabled', async () => {

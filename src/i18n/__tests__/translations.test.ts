@@ -23,9 +23,10 @@ const placeholdersIn = (key, text) =>
     .sort();
 
 test('every key is used', () => {
-  const source = readdirSync('src', { recursive: true })
+  const source = ['src', 'domain']
+    .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`))
     .filter((file) => /\.tsx?$/.test(file) && !file.includes('__tests__'))
-    .map((file) => readFileSync(`src/${file}`, 'utf8'))
+    .map((file) => readFileSync(file, 'utf8'))
     .join('');
   expect(stemsIn(en).filter((stem) => !new RegExp(`['"]${stem}['"]`).test(source))).toEqual([]);
 });
@@ -47,8 +48,9 @@ describe.each(LOCALES)('%s', (locale) => {
     expect(uniq(keys).filter((key) => uses[key] > 1 || !(key in texts))).toEqual([]);
   });
 
-  test('has the singular and plural of whatever is counted', () => {
-    const wanted = pluralStems.flatMap((stem) => [`${stem}_one`, `${stem}_other`]);
+  test('has each of its plural forms for whatever is counted', () => {
+    const { pluralCategories } = new Intl.PluralRules(locale).resolvedOptions();
+    const wanted = pluralStems.flatMap((stem) => pluralCategories.map((form) => `${stem}_${form}`));
     expect(wanted.filter((key) => !(key in texts))).toEqual([]);
   });
 

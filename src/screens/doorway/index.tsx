@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { BrandCover } from '@/components/entrance/BrandCover';
@@ -25,7 +25,7 @@ export function Doorway({ children }: { children: ReactNode }) {
     if (isOver) navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(member)' }] } });
   }, [isOver, navigation]);
   useEffect(() => Keyboard.dismiss(), [isOpen]);
-  useAndroidBack(!isOpen, () => BackHandler.exitApp());
+  useAndroidBack(useIsFocused() && !isOpen, () => BackHandler.exitApp());
 
   if (isOver) return <BrandCover />;
   return (
