@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Words } from '@/components/basics/Words';
 import { PillButton } from '@/components/controls/PillButton';
 import { EmptyNotice } from '@/components/page/EmptyNotice';
 import { usePalette } from '@/hooks/usePalette';
@@ -23,6 +24,9 @@ export function BreakdownScreen({ retry }: ErrorBoundaryProps) {
       style={{ backgroundColor: usePalette().page }}
       contentContainerStyle={styles.content}
     >
+      <Words role="heading" aria-level={1} variant="title" style={styles.name}>
+        Songtally
+      </Words>
       <EmptyNotice icon="warning" title={t('breakdown')} text={t('breakdownHint')}>
         <PillButton label={t('toDashboard')} onPress={handleRestart} />
       </EmptyNotice>
@@ -32,4 +36,5 @@ export function BreakdownScreen({ retry }: ErrorBoundaryProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
+  name: { textAlign: 'center' },
 });

@@ -71,7 +71,9 @@ export function savedAnswer<Answer>(path: string, schema: z.ZodType<Answer>) {
   return entry ?? undefined;
 }
 
-function save(key: string, answer: unknown) {
+export function saveAnswer(path: string, answer: unknown) {
+  if (prefix === null) return;
+  const key = prefix + path;
   const text = JSON.stringify({ fetchedAt: Date.now(), answer });
   holdAsNewest(key, text);
   dropOldest();
@@ -83,7 +85,7 @@ export async function fetchAndSave<Answer>(path: string, fetchAnswer: () => Prom
   const asker = prefix;
   try {
     const answer = await fetchAnswer();
-    if (asker && asker === prefix) save(asker + path, answer);
+    if (asker === prefix) saveAnswer(path, answer);
     return answer;
   } catch (error) {
     if (failureCodeOf(error) === 'not_found') drop(asker + path);

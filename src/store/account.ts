@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
-import { fetchAndSave } from '@/services/savedAnswers';
+import { saveAnswer } from '@/services/savedAnswers';
 import { send } from '@/services/server';
 import { getAccount, updateAccount, type Account } from '@domain/calls/account';
 import type { Locale } from '@domain/locales';
@@ -18,10 +18,7 @@ function keep(account: Account) {
 async function exchange() {
   if (sessionNow().phase !== 'open') return;
   const { locale, isLocaleUnsent } = usePreferencesStore.getState();
-  // Saved, so that a screen that needs the account opens offline even the first time.
-  const account = await fetchAndSave(getAccount.path, () =>
-    locale && isLocaleUnsent ? send(updateAccount, { locale }) : send(getAccount, {}),
-  );
+  const account = await (locale && isLocaleUnsent ? send(updateAccount, { locale }) : send(getAccount, {}));
   if (keep(account) && usePreferencesStore.getState().locale === locale) {
     usePreferencesStore.setState({ locale: account.locale, isLocaleUnsent: false });
   }
@@ -35,7 +32,11 @@ function syncAccount() {
 }
 
 export function watchAccount() {
-  useSessionStore.subscribe(({ phase }, before) => phase !== before.phase && syncAccount());
+  useSessionStore.subscribe(({ phase, account }, before) => {
+    // A screen that needs the account then opens offline even the first time.
+    if (account && account !== before.account) saveAnswer(getAccount.path, account);
+    if (phase !== before.phase) syncAccount();
+  });
   onlineManager.subscribe((isOnline) => isOnline && syncAccount());
 }
 
