@@ -14,8 +14,9 @@ export function addCatalogueCommands(program: Command, office: OfficeClient) {
   withReadingOptions(load).action(async (file, options) => {
     const { importCatalogueFile } = await import('../catalogues/importing');
     const outcome = await importCatalogueFile(office, file, options);
-    const { works, added, updated, unchanged } = outcome;
-    const counts = `${counted(works, 'work')}: ${added} new, ${updated} changed, ${unchanged} unchanged.`;
+    const { works, ...fates } = outcome;
+    const parts = Object.entries(fates).map(([fate, count]) => `${count.toLocaleString('en')} ${fate}`);
+    const counts = `${counted(works, 'work')}: ${parts.join(', ')}.`;
     printResult(
       options,
       outcome,

@@ -6,10 +6,11 @@ import { wordKey } from './text';
 /** `€`, `US$`, `$CA`, `kr` or what may be a code. A cent sign would change the amount's meaning. */
 const SIGN = /[a-z]{0,3}(?!¢)\p{Sc}[a-z]{0,3}|[a-z]{3}|kr\.?|zł|Kč|Ft/iu;
 
-/** The currency sign or code that is written beside a number, if any. */
+/** The currency sign or code that is written beside a number, if any. In `1€50` it is not beside it. */
 export function currencySignIn(text: string): string | null {
   const sign = SIGN.exec(text)?.[0];
-  return !sign || (/^[a-z]{3}$/i.test(sign) && !isCurrency(sign.toUpperCase())) ? null : sign;
+  if (!sign || text.split(sign).every((side) => /\d/.test(side))) return null;
+  return /^[a-z]{3}$/i.test(sign) && !isCurrency(sign.toUpperCase()) ? null : sign;
 }
 
 const symbolOf = memoize((currency: string) =>

@@ -19,23 +19,26 @@ export interface WrittenNumber {
 const SPREADSHEET_DIGITS = 15;
 const LONGEST_NUMBER = 100;
 
+/** Most cells are no more than this, and a file can have a million different ones. */
+const BARE: Record<DecimalMark, RegExp> = { point: /^-?\d+(\.\d+)?$/, comma: /^-?\d+(,\d+)?$/ };
 const SIGNED = /^([-−–+(]?) *([\d.,](?:[\d.,'’ ]*[\d.,])?)(?:e([+-]?0?\d\d?))? *([-−–)]?)$/i;
 /** What may stand before and after the digits. Anything but a plus makes the number negative. */
 const AROUND = /^([-−–+]?\||\|[-−–]|\(\|\))$/;
-/** Thousands go in threes, or in India in twos before the last three. */
+/** Thousands go in threes under one mark, or in India in twos before the last three. */
 const DIGITS: Record<DecimalMark, RegExp> = {
-  point: /^(\d*|[1-9]\d{0,2}(?:[,'’ ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/,
-  comma: /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d*))?$/,
+  point: /^(\d*|[1-9]\d{0,2}([,'’ ])\d{3}(?:\2\d{3})*|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/,
+  comma: /^(\d*|[1-9]\d{0,2}([.'’ ])\d{3}(?:\2\d{3})*)(?:,(\d*))?$/,
 };
 
 function readNumber(cell: Cell, mark: DecimalMark): WrittenNumber | null {
   if (typeof cell === 'number')
     return readNumber(String(Number(cell.toPrecision(SPREADSHEET_DIGITS))), 'point');
   if (cell.length > LONGEST_NUMBER) return null;
+  if (BARE[mark].test(cell)) return { decimal: cell.replace(',', '.'), sign: null };
   const sign = currencySignIn(cell);
   const [, before, digits = '', exponent, after] =
     SIGNED.exec(sign ? cell.replace(sign, '').trim() : cell) ?? [];
-  const [, grouped = '', fraction] = DIGITS[mark].exec(digits) ?? [];
+  const [, grouped = '', , fraction] = DIGITS[mark].exec(digits) ?? [];
   const whole = grouped.replace(/\D/g, '');
   if (!(whole || fraction) || !AROUND.test(`${before}|${after}`) || (exponent && whole !== grouped))
     return null;
