@@ -21,7 +21,7 @@ export interface OpenRows {
 }
 
 /** Reads the member and these rows. Like any read, it must come before the transaction's writes. */
-export type RowOpener = (memberId: string, songIds: readonly string[]) => Promise<OpenRows>;
+type RowOpener = (memberId: string, songIds: readonly string[]) => Promise<OpenRows>;
 
 export function requireRoomForSongs(listed: number) {
   if (listed > LIMITS.songsPerMember) {

@@ -6,9 +6,8 @@ import { FieldError } from '@/components/controls/Field';
 import { useAnswer } from '@/hooks/useAnswer';
 import { draftShareProblems, hasParty, toDraftParty, withParty } from '@/utils/draftShares';
 import { listParties } from '@domain/calls/parties';
-import { LIMITS } from '@domain/limits';
 import { SHARE_ROLES } from '@domain/shares';
-import { ADD_KEYS, useShareWriter, type DraftForm } from './form';
+import { ADD_KEYS, shareProblemText, useShareWriter, type DraftForm } from './form';
 import { RoleGroup } from './RoleGroup';
 
 /** One tap adds a party in the role that they last had. */
@@ -40,11 +39,11 @@ function RecentParties({ form: { draft, change } }: { form: DraftForm }) {
 export function PartiesStep({ form }: { form: DraftForm }) {
   const { t } = useTranslation();
   const { shares } = form.draft;
-  const hasTooMany = draftShareProblems(shares).some(({ code }) => code === 'tooManyParties');
+  const overallProblem = draftShareProblems(shares).find(({ role }) => !role);
   return (
     <>
       <RecentParties form={form} />
-      {hasTooMany && <FieldError message={t('tooManyParties', { most: LIMITS.partiesPerSong })} />}
+      {overallProblem && <FieldError message={shareProblemText(t, overallProblem)} />}
       {SHARE_ROLES.map((role) => (
         <RoleGroup
           key={role}

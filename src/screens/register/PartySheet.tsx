@@ -12,9 +12,10 @@ import { ChoiceList } from '@/components/sheets/ChoiceList';
 import { Sheet, type SheetProps } from '@/components/sheets/Sheet';
 import { ROLE_KEYS } from '@/components/songs/words';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useSessionStore } from '@/store/sessionStore';
 import { hasParty, toDraftParty } from '@/utils/draftShares';
 import type { DraftParty } from '@/utils/songDraft';
-import { getAccount, type Account } from '@domain/calls/account';
+import type { Account } from '@domain/calls/account';
 import { listParties, type Party } from '@domain/calls/parties';
 import { partyNote } from './form';
 import { NonMemberForm, type PartyChoice } from './NonMemberForm';
@@ -52,7 +53,7 @@ function PartySearch(choice: PartyChoice) {
   const [isEntering, setEntering] = useState(false);
   const [q] = useDebounce(search.trim(), TYPING_PAUSE_MS);
   const parties = useAnswer(listParties, { q: q || undefined });
-  const account = useAnswer(getAccount, {}).data;
+  const account = useSessionStore((session) => session.account);
 
   if (isEntering) return <NonMemberForm {...choice} searched={search} onCancel={() => setEntering(false)} />;
   return (

@@ -15,9 +15,8 @@ import {
   toClaim,
   withParty,
 } from '@/utils/draftShares';
-import { LIMITS } from '@domain/limits';
 import { groupTotal, toPercent, WHOLE_SHARE, type ShareRole } from '@domain/shares';
-import { ADD_KEYS, useShareWriter } from './form';
+import { ADD_KEYS, shareProblemText, useShareWriter } from './form';
 import { PartySheet } from './PartySheet';
 import { ShareRow, type SharesProps } from './ShareRow';
 
@@ -49,7 +48,7 @@ export function RoleGroup({ role, shares, onChange }: SharesProps & { role: Shar
           ))}
         </Divided>
       )}
-      {problem && <FieldError message={t(problem.code, { most: LIMITS.partiesPerSong })} />}
+      {problem && <FieldError message={shareProblemText(t, problem)} />}
       <ChipCloud>
         <Chip icon="add" label={addLabel} onPress={() => setAdding(true)} />
         {group.length > 1 && (

@@ -3,7 +3,8 @@ import type { TFunction } from 'i18next';
 import { useFormats } from '@/hooks/useFormats';
 import type { ShareWriter } from '@/utils/draftShares';
 import type { DraftParty, SongDraft } from '@/utils/songDraft';
-import { toPercent } from '@domain/shares';
+import { LIMITS } from '@domain/limits';
+import { toPercent, type ShareProblem } from '@domain/shares';
 
 /** What each step of the wizard works on. */
 export interface DraftForm {
@@ -16,6 +17,17 @@ export interface DraftForm {
 }
 
 export const ADD_KEYS = { author: 'addAuthor', composer: 'addComposer', publisher: 'addPublisher' } as const;
+
+const PROBLEM_KEYS = {
+  authorMissing: 'authorMissing',
+  tooManyParties: 'tooManyParties',
+  shareOutOfRange: 'shareOutOfRange',
+  partyRepeated: 'partyRepeated',
+  totalWrong: 'totalWrong',
+} as const;
+
+export const shareProblemText = (t: TFunction, { code }: ShareProblem) =>
+  t(PROBLEM_KEYS[code], { most: LIMITS.partiesPerSong });
 
 /** What tells a party from a namesake. */
 export const partyNote = (t: TFunction, { partyId, ipiNumber }: DraftParty) =>

@@ -6,8 +6,8 @@ import { EmptyNotice } from '@/components/page/EmptyNotice';
 import { AnswerPage } from '@/components/page/ScrollPage';
 import { useAnswer } from '@/hooks/useAnswer';
 import { NEW_SONG_SLOT, useDraftStore } from '@/store/draftStore';
+import { useSessionStore } from '@/store/sessionStore';
 import { draftOfSong, newDraft } from '@/utils/draftEntry';
-import { getAccount } from '@domain/calls/account';
 import { getSong } from '@domain/calls/songs';
 import { useShareWriter } from './form';
 import { Wizard } from './Wizard';
@@ -23,7 +23,7 @@ function useHeldDraft(slot: string) {
 export function RegisterScreen() {
   const { t } = useTranslation();
   const { songId } = useLocalSearchParams<{ songId?: string }>();
-  const account = useAnswer(getAccount, {}, { enabled: !songId });
+  const account = useSessionStore((session) => session.account);
   const song = useAnswer(getSong, { id: songId ?? '' }, { enabled: Boolean(songId) });
   const writeShare = useShareWriter();
   const [newId] = useState(randomUUID);
@@ -33,11 +33,11 @@ export function RegisterScreen() {
   // Nothing is saved until something changes, so that a look at the wizard leaves no draft behind.
   const untouched = songId
     ? song.data?.can.edit && draftOfSong(song.data, writeShare)
-    : account.data && newDraft(newId, account.data);
+    : account && newDraft(newId, account);
   const draft = useHeldDraft(slot) ?? untouched;
   if (draft) return <Wizard title={title} slot={slot} draft={draft} setback={song.data?.setback} />;
   return (
-    <AnswerPage<unknown> title={title} isSingleColumn loaded={songId ? song : account}>
+    <AnswerPage title={title} isSingleColumn loaded={song}>
       {() => <EmptyNotice icon="lock-closed" title={t('wizardLocked')} text={t('wizardLockedHint')} />}
     </AnswerPage>
   );
