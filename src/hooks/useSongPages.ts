@@ -10,5 +10,5 @@ export function useSongPages(filter: Sent<typeof listSongs>) {
   const [last, setLast] = useState({ data, listKey });
   const isSearching = Boolean(filter.q) && data === undefined && failure === null;
   if (!isSearching && data !== last.data) setLast({ data, listKey });
-  return isSearching ? { ...loaded, ...last } : loaded;
+  return { ...loaded, ...(isSearching && last), isSearching };
 }

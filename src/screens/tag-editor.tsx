@@ -1,5 +1,4 @@
 import { xorBy } from 'es-toolkit';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/basics/Card';
@@ -22,10 +21,7 @@ function TagEditor({ song: { id, title, tags } }: { song: SongDetail }) {
   const form = useTagForm(tags);
   const [isSaved, setSaved] = useState(false);
   const saving = useSubmit(() => send(setSongTags, { id, tags: form.tags }), {
-    onDone() {
-      setSaved(true);
-      router.dismissTo(`/song/${id}`);
-    },
+    onDone: () => setSaved(true),
   });
   const isChanged = xorBy(form.tags, tags, tagLabel).length > 0;
   const save = (
@@ -37,7 +33,7 @@ function TagEditor({ song: { id, title, tags } }: { song: SongDetail }) {
       <Card>
         <TagFields form={form} />
       </Card>
-      <LeaveGuard isActive={isChanged && !saving.isPending && !isSaved} />
+      <LeaveGuard isChanged={isChanged} exit={isSaved ? `/song/${id}` : undefined} />
     </ScrollPage>
   );
 }

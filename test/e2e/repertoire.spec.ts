@@ -29,6 +29,7 @@ test('a search covers the whole catalogue, keeps its rows while it loads, and is
   await page.route(/\/songs\?q=/, (route) => held.push(route));
   await search.fill('CANCION');
   await expect.poll(() => held.length).toBe(1);
+  await expect(front(page).getByRole('progressbar')).toBeVisible();
   await expect(rows(page).first()).toContainText('Étude 0');
   await held[0].continue();
   await page.unrouteAll();

@@ -1,15 +1,24 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation, type Href } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** While `isActive`, asks before the screen is left, whether by its button, a swipe or Android's Back. */
-export function LeaveGuard({ isActive }: { isActive: boolean }) {
+interface LeaveGuardProps {
+  isChanged: boolean;
+  /** Where the form leads once it is done. A member who has left it by then stays where they are. */
+  exit?: Href;
+}
+
+/** Asks before a changed form is left, whether by its button, a swipe or Android's Back. */
+export function LeaveGuard({ isChanged, exit }: LeaveGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(isActive, ({ data }) => setLeaving(data.action));
+  usePreventRemove(isChanged && !exit, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (exit) router.dismissTo(exit);
+  }, [exit]);
 
   function handleConfirm() {
     setLeaving(undefined);

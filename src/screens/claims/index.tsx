@@ -11,6 +11,7 @@ export function ClaimsScreen() {
   const { t } = useTranslation();
   return (
     <ListPage
+      isSingleColumn
       title={t('missingPlays')}
       loaded={usePages(listClaims, {})}
       keyOf={({ id }) => id}

@@ -1,18 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import type { Href } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/basics/Callout';
-import { Divided } from '@/components/basics/Divided';
 import { SongTile } from '@/components/basics/Tile';
-import { Words } from '@/components/basics/Words';
 import { PillButton } from '@/components/controls/PillButton';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { RowCard } from '@/components/rows/Row';
 import { LeaveGuard } from '@/components/sheets/LeaveGuard';
-import { Sheet } from '@/components/sheets/Sheet';
-import { UsageRow } from '@/components/usages/UsageRow';
 import { useSubmit } from '@/hooks/useSubmit';
 import { send } from '@/services/server';
 import { announce } from '@/store/noticeStore';
@@ -22,6 +18,7 @@ import { fileClaim, listMatchingPlays, type HeardPlay } from '@domain/calls/clai
 import type { SongDetail } from '@domain/calls/songs';
 import type { Usage } from '@domain/calls/usages';
 import { OPEN_CLAIMS_PER_MEMBER } from '@domain/claims';
+import { MatchesSheet } from './MatchesSheet';
 import { PlayFields } from './PlayFields';
 import { playFormSchema } from './playForm';
 
@@ -31,15 +28,15 @@ export function MissingPlayForm({ song: { id, title } }: { song: SongDetail }) {
     resolver: zodResolver(playFormSchema),
     defaultValues: { songId: id, channel: '', country: '', date: localDate(), time: '' },
   });
-  const [phase, setPhase] = useState<'typing' | 'comparing' | 'settled'>('typing');
+  const [exit, setExit] = useState<Href>();
+  const [isComparing, setComparing] = useState(false);
   const [matches, setMatches] = useState<Usage[]>([]);
 
   const filing = useSubmit((play: HeardPlay) => send(fileClaim, play), {
     messages: { too_often: t('claimsTooMany', { limit: OPEN_CLAIMS_PER_MEMBER }) },
     onDone({ status }) {
-      setPhase('settled');
       announce({ kind: 'done', message: t(status === 'open' ? 'claimSent' : 'claimAlreadyAnswered') });
-      router.replace('/claims');
+      setExit('/claims');
     },
   });
   const checking = useSubmit(
@@ -48,15 +45,11 @@ export function MissingPlayForm({ song: { id, title } }: { song: SongDetail }) {
       isReadOnly: true,
       onDone({ play, items }) {
         setMatches(items);
-        if (items.length > 0) setPhase('comparing');
+        if (items.length > 0) setComparing(true);
         else filing.submit(play);
       },
     },
   );
-  function handleFound() {
-    setPhase('settled');
-    router.dismissTo(`/song/${id}`);
-  }
 
   const sendButton = (
     <PillButton
@@ -74,22 +67,15 @@ export function MissingPlayForm({ song: { id, title } }: { song: SongDetail }) {
       />
       <PlayFields control={control} />
       <Callout text={t('claimPatience')} />
-      <Sheet title={t('claimMatches')} isOpen={phase === 'comparing'} onClose={() => setPhase('typing')}>
-        <Words tone="muted">{t('claimMatchesHint')}</Words>
-        <Divided>
-          {matches.map((usage) => (
-            <UsageRow key={usage.id} isInCard usage={usage} />
-          ))}
-        </Divided>
-        <PillButton label={t('claimFound')} onPress={handleFound} />
-        <PillButton
-          kind="quiet"
-          label={t('claimSendAnyway')}
-          isBusy={filing.isPending}
-          onPress={() => void handleSubmit(filing.submit)()}
-        />
-      </Sheet>
-      <LeaveGuard isActive={formState.isDirty && phase !== 'settled' && !filing.isPending} />
+      <MatchesSheet
+        matches={matches}
+        isOpen={isComparing && !exit}
+        isSending={filing.isPending}
+        onFound={() => setExit(`/song/${id}`)}
+        onSend={() => void handleSubmit(filing.submit)()}
+        onClose={() => setComparing(false)}
+      />
+      <LeaveGuard isChanged={formState.isDirty} exit={exit} />
     </ScrollPage>
   );
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Words } from '@/components/basics/Words';
 import { TextButton } from '@/components/controls/TextButton';
 import { GAP } from '@/constants/look';
+import { usePalette } from '@/hooks/usePalette';
 import { useSubmit } from '@/hooks/useSubmit';
 import { send } from '@/services/server';
 import { announce } from '@/store/noticeStore';
@@ -19,13 +20,16 @@ async function everyPage(filter: SongFilter): Promise<ListedSong[]> {
 
 interface RepertoireCountProps {
   total: number;
+  /** `total` is then still that of the search before. */
+  isSearching: boolean;
   filter: SongFilter;
   selection: SongSelection;
 }
 
 /** How many songs the filter finds, and the way to select among them. */
-export function RepertoireCount({ total, filter, selection }: RepertoireCountProps) {
+export function RepertoireCount({ total, isSearching, filter, selection }: RepertoireCountProps) {
   const { t } = useTranslation();
+  const { muted } = usePalette();
   const finding = useSubmit(everyPage, {
     isReadOnly: true,
     onDone: selection.include,
@@ -41,8 +45,9 @@ export function RepertoireCount({ total, filter, selection }: RepertoireCountPro
       <Words aria-live="polite" variant="overline" tone="muted" style={styles.count}>
         {t('facetSongs', { count: total })}
       </Words>
+      {(isSearching || finding.isPending) && <ActivityIndicator aria-label={t('loading')} color={muted} />}
       {selection.songs ? (
-        <TextButton label={t('selectAllSongs')} disabled={finding.isPending} onPress={handleSelectAll} />
+        <TextButton label={t('selectAllSongs')} disabled={isSearching} onPress={handleSelectAll} />
       ) : (
         <TextButton label={t('selectSongs')} onPress={selection.start} />
       )}

@@ -51,7 +51,14 @@ export function RepertoireScreen() {
       lead={
         <>
           {!view.isNarrowed && <ResumeDraftCard />}
-          {total ? <RepertoireCount total={total} filter={view.filter} selection={selection} /> : null}
+          {total ? (
+            <RepertoireCount
+              total={total}
+              isSearching={loaded.isSearching}
+              filter={view.filter}
+              selection={selection}
+            />
+          ) : null}
         </>
       }
       keyOf={({ id }) => id}
