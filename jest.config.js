@@ -44,13 +44,13 @@ const APP_MODULES = [
   '@formatjs',
 ];
 
-const phoneProject = (platform) => ({
-  displayName: platform,
+const phoneProject = (platform, kind, testMatch, setupFiles = []) => ({
+  displayName: `${platform}-${kind}`,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
+  testMatch,
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/.local'],
-  setupFiles: ['<rootDir>/test/support/phoneSetup.js'],
+  setupFiles: ['<rootDir>/test/support/phoneSetup.js', ...setupFiles],
   transform: {
     '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', platform } }],
   },
@@ -61,8 +61,15 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     nodeProject('unit', ['<rootDir>/{domain,functions,office}/**/__tests__/*.test.ts']),
-    phoneProject('ios'),
-    phoneProject('android'),
+    ...['ios', 'android'].flatMap((platform) => [
+      phoneProject(platform, 'unit', ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}']),
+      phoneProject(
+        platform,
+        'screens',
+        ['<rootDir>/test/phone/*.test.tsx'],
+        ['<rootDir>/test/phone/setup.js'],
+      ),
+    ]),
     nodeProject('backend', ['<rootDir>/test/{api,rules,office,faults}/*.test.ts']),
     nodeProject('release', ['<rootDir>/test/release/*.test.ts']),
   ],

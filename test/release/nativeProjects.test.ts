@@ -8,7 +8,7 @@ const copy = mkdtempSync(join(tmpdir(), 'songtally-'));
 const generated = (path) => readFileSync(join(copy, path), 'utf8');
 
 beforeAll(() => {
-  for (const path of ['package.json', 'app.config.js', 'src/assets', 'src/i18n/locales']) {
+  for (const path of ['package.json', 'app.config.js', 'src/assets']) {
     cpSync(path, join(copy, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'));
