@@ -1,8 +1,15 @@
 const { join, relative } = require('node:path');
+const { mapValues } = require('es-toolkit');
 const { version } = require('./package.json');
 
 const BRAND = '#5B3FD6';
-const FACE_ID = 'Songtally uses Face ID so that only you can see your royalties.';
+const FACE_ID = {
+  en: 'Songtally uses Face ID so that only you can see your royalties.',
+  it: 'Songtally usa Face ID perché solo tu possa vedere i tuoi proventi.',
+  es: 'Songtally usa Face ID para que solo tú puedas ver tus derechos.',
+  fr: 'Songtally utilise Face ID pour que personne d’autre ne voie vos droits.',
+  de: 'Songtally nutzt Face ID, damit nur Sie Ihre Tantiemen sehen.',
+};
 
 /** @param {import('expo/config').ConfigContext} context The project may be this folder or dev/phone. */
 module.exports = ({ projectRoot }) => {
@@ -15,6 +22,7 @@ module.exports = ({ projectRoot }) => {
     platforms: ['ios', 'android'],
     userInterfaceStyle: 'automatic',
     icon: asset('icon.png'),
+    locales: mapValues(FACE_ID, (text) => ({ ios: { NSFaceIDUsageDescription: text } })),
     ios: {
       bundleIdentifier: 'org.songtally.app',
       supportsTablet: true,
@@ -42,9 +50,9 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-splash-screen', { image: asset('splash.png'), imageWidth: 160, backgroundColor: BRAND }],
-      ['expo-localization', { supportedLocales: ['en', 'it', 'es', 'fr', 'de'] }],
-      ['expo-local-authentication', { faceIDPermission: FACE_ID }],
-      ['expo-secure-store', { faceIDPermission: FACE_ID }],
+      ['expo-localization', { supportedLocales: Object.keys(FACE_ID) }],
+      ['expo-local-authentication', { faceIDPermission: FACE_ID.en }],
+      ['expo-secure-store', { faceIDPermission: FACE_ID.en }],
       ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
       '@config-plugins/react-native-blob-util',
       '@config-plugins/react-native-pdf',
