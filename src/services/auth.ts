@@ -51,7 +51,7 @@ const firebaseAuth = once(() => {
 
 export const endSignIn = () => signOut(firebaseAuth());
 
-function bearerOf(accountId: string | null): Bearer {
+export function bearerOf(accountId: string | null): Bearer {
   const signIn = once(async () => {
     await firebaseAuth().authStateReady();
     const user = firebaseAuth().currentUser;
@@ -69,20 +69,8 @@ function bearerOf(accountId: string | null): Bearer {
   };
 }
 
-/** The member whose screens and saved answers are open. */
-let admittedId: string | null = null;
-
-export function admit(accountId: string | null) {
-  admittedId = accountId;
-}
-
-export const admittedBearer = () => bearerOf(admittedId);
-
-/** Tells when Firebase no longer holds the admitted member's sign-in. */
-export const watchSignIn = (onLost: () => void) =>
-  onAuthStateChanged(firebaseAuth(), () => {
-    if (admittedId !== null && firebaseAuth().currentUser?.uid !== admittedId) onLost();
-  });
+export const watchSignedInId = (onChange: (accountId?: string) => void) =>
+  onAuthStateChanged(firebaseAuth(), () => onChange(firebaseAuth().currentUser?.uid));
 
 export const signInWithPassword = (email: string, password: string) =>
   signInWithEmailAndPassword(firebaseAuth(), email, password).then(

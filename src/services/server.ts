@@ -10,11 +10,11 @@ import {
   type Sent,
 } from '@domain/calls/call';
 import { REFUSAL_STATUS, type RefusalCode } from '@domain/refusal';
-import { admittedBearer, type Bearer } from './auth';
+import { asAdmitted } from './admission';
+import type { Bearer } from './auth';
 import { inTime } from './deadline';
 import { CallFailure, failureCodeOf } from './failure';
 import { settings } from './handedIn';
-import { awaitRelease } from './heldAnswers';
 
 // The one module that talks to the server.
 
@@ -57,10 +57,10 @@ export const sendAs = <C extends Call>(bearer: Bearer | null, call: C, input: Se
   });
 
 export const send = <C extends Call>(call: C, input: Sent<C>) =>
-  sendAs(admittedBearer(), call, input).finally(awaitRelease);
+  asAdmitted((bearer) => sendAs(bearer, call, input));
 
-async function fileFrom<C extends FileCall>(call: C, input: Sent<C>): Promise<FileAnswer> {
-  const response = await inTime((signal) => request(admittedBearer(), call, input, signal));
+async function fileFrom<C extends FileCall>(bearer: Bearer, call: C, input: Sent<C>): Promise<FileAnswer> {
+  const response = await inTime((signal) => request(bearer, call, input, signal));
   const fileName = response.headers.get(FILE_NAME_HEADER);
   const contentType = response.headers.get('content-type')?.split(';')[0];
   if (!fileName || !contentType) throw new CallFailure('internal');
@@ -69,4 +69,4 @@ async function fileFrom<C extends FileCall>(call: C, input: Sent<C>): Promise<Fi
 }
 
 export const download = <C extends FileCall>(call: C, input: Sent<C>) =>
-  fileFrom(call, input).finally(awaitRelease);
+  asAdmitted((bearer) => fileFrom(bearer, call, input));

@@ -1,8 +1,8 @@
 import i18next from 'i18next';
 import { AppState } from 'react-native';
+import { holdAnswersUntil } from '@/services/admission';
 import { endSignIn } from '@/services/auth';
 import { device } from '@/services/handedIn';
-import { holdAnswers } from '@/services/heldAnswers';
 import { closeScreens, requirePassword } from './session';
 import { changeSession, sessionNow, useSessionStore, type Lapse } from './sessionStore';
 
@@ -34,14 +34,14 @@ export async function tryGate() {
 
 function lock() {
   closeScreens({ phase: 'locked' });
-  const hasOpened = new Promise<boolean>((resolve) => {
+  const decided = new Promise<void>((resolve) => {
     const stop = useSessionStore.subscribe(({ phase }) => {
       if (phase === 'locked') return;
       stop();
-      resolve(phase === 'open');
+      resolve();
     });
   });
-  void holdAnswers(hasOpened);
+  holdAnswersUntil(decided);
 }
 
 /** Reads two clocks, as the calendar's can be set back and the other may stand still while the phone sleeps. */

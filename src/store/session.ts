@@ -1,4 +1,5 @@
-import { admit, endSignIn, signInWithPassword, watchSignIn } from '@/services/auth';
+import { admit, watchAdmission } from '@/services/admission';
+import { endSignIn, signInWithPassword } from '@/services/auth';
 import { inTime } from '@/services/deadline';
 import { device } from '@/services/handedIn';
 import { queryClient } from '@/services/queries';
@@ -50,7 +51,7 @@ export async function restoreSession() {
     changeSession({ phase: 'signedOut' });
     void endSignIn();
   }
-  watchSignIn(() => requirePassword('expired'));
+  watchAdmission(() => requirePassword('expired'));
 }
 
 async function openSession(account: Account) {

@@ -5,6 +5,7 @@ import {
   allStoredIn,
   answerInstead,
   EARNED,
+  earningMember,
   passwordField,
   signInToReports,
   SONG,
@@ -90,6 +91,24 @@ test('signing out warns of an unsent draft, then leaves nothing on the device', 
   await expect(passwordField(page)).toBeVisible();
   await expectNoTraceOf(page, member);
   expect(await allStoredIn(page)).not.toContain('biometrics');
+});
+
+test('a file that arrives after sign-out is not handed over', async ({ page }) => {
+  await signIn(page, await earningMember(), '/usages');
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  const exporting = new Promise((resolve) => page.route(`${API_URL}/usages/export*`, resolve));
+  await tap(page, 'Export as CSV');
+  const call = await exporting;
+  await tap(page, 'Back');
+  await openTab(page, 'Settings');
+  await tap(page, 'Sign out');
+  await tap(page.getByRole('dialog'), 'Sign out');
+  await expect(passwordField(page)).toBeVisible();
+
+  await call.continue();
+  await expect(page.getByRole('alert')).toContainText('Your session has ended');
+  expect(downloads).toEqual([]);
 });
 
 test('a language chosen offline reaches the account, and from there another device', async ({
