@@ -11,7 +11,7 @@ import { LOCAL_SETTINGS } from '../../dev/local';
 const SIGNS = {
   '(tabs)/index': /Next payment/,
   '(tabs)/reports': /Plays by country/,
-  '(tabs)/payments': /P1/,
+  '(tabs)/payments': /History/i,
   '(tabs)/repertoire': /3 songs/,
   '(tabs)/settings': /What data is kept/,
   usages: /In all/,

@@ -26,6 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  require('react-native').NativeModules[name] = {};
+}
 for (const name of ['fetch', 'Headers', 'Request', 'Response', 'AbortController']) {
   Object.defineProperty(globalThis, name, {
     value: runInThisContext(name),
