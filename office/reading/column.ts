@@ -7,17 +7,23 @@ const ERROR_VALUE = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL)!)$/;
 /** What exports put around text to keep a spreadsheet from running or reshaping it: `'=1+1`, `="007"`. */
 const TEXT_GUARD = /^'(?=[=+\-@])|^="(.*)"$/;
 const MAY_BE_UNTIDY = /[^ -~]|^[ '=]| ( |$)/;
+/** Figures that are this varied hardly ever repeat, so looking them up costs more than it saves. */
+const FIGURES_LOOKED_UP = 50_000;
 
 /** A column as it is gathered: each distinct cell once, and for each line its cell's code. */
-export function createCellStore() {
+export function createCellStore({ inTotalRow }: Pick<Field, 'inTotalRow'>) {
   // An object finds text that was just parsed faster than a Map, and keeps no hold on the text around it.
   const noCodes = () => Object.create(null) as Record<Cell, number>;
   let [textCodes, numberCodes] = [noCodes(), noCodes()];
   const cells: Cell[] = [];
   let codes = new Int32Array(1024);
 
-  const codeOf = (cell: Cell) =>
-    ((typeof cell === 'string' ? textCodes : numberCodes)[cell] ??= cells.push(cell) - 1);
+  function codeOf(cell: Cell) {
+    if (typeof cell === 'number') return (numberCodes[cell] ??= cells.push(cell) - 1);
+    // A copy lets go of that text too.
+    if (inTotalRow === 'sum' && cells.length > FIGURES_LOOKED_UP) return cells.push(` ${cell}`.slice(1)) - 1;
+    return (textCodes[cell] ??= cells.push(cell) - 1);
+  }
 
   function put(row: number, cell: Cell) {
     if (row === codes.length) {

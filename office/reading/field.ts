@@ -3,6 +3,9 @@ import type { DateOrder, DecimalMark } from './options';
 /** Text, or a spreadsheet's own number, which follows no convention. An empty cell is `''`. */
 export type Cell = string | number;
 
+export const anyHas = (cells: readonly Cell[], pattern: RegExp) =>
+  cells.some((cell) => pattern.test(String(cell)));
+
 /** Why a cell has no value, as the operator will read it. */
 export class Unreadable {
   constructor(readonly cause: string) {}

@@ -1,84 +1,76 @@
+import { stat } from 'node:fs/promises';
 import { Refusal } from '@domain/refusal';
 import { counted } from '../output';
 import { createCellStore } from './column';
 import { quoted, type FaultList } from './faults';
-import type { Cell, FileLayout } from './field';
-import type { RowBatch } from './files/batch';
-import type { HeaderFinder } from './header';
-import { FILE_LIMITS } from './limits';
-import { isFilled, lineTest } from './lineTest';
+import type { FileLayout } from './field';
+import { hasMoreLinesThan, readDelimited } from './files/delimited';
+import { readWorkbook } from './files/workbook';
+import { createHeaderFinder } from './header';
+import { FILE_LIMITS, MEGABYTE } from './limits';
+import { hasTotalWord, isFilled } from './lineTest';
+import type { SourceProfile } from './profile';
+import { createRowSorter, type RowBatch, type RowSorter, type RowTaker } from './rows';
 import type { StatedTotal } from './totals';
 
-const MISQUOTED = 'A quotation mark is left open, or stands inside a quoted cell without being doubled';
-const TOO_WIDE = 'More cells than the header has. A value that holds the separator needs quotation marks';
+const WORKBOOK = /\.(xls[xmb]?|ods|numbers)$/i;
+const CELL_LIMIT = `a cell can have at most ${counted(FILE_LIMITS.cellLength, 'character')}`;
 
-/** Finds the header in a file's first rows, then sorts the rows below it into lines, totals and blanks. */
-export function startGathering(
-  { rows: top, separator }: RowBatch,
-  finder: HeaderFinder,
-  layout: FileLayout,
-  faults: FaultList,
-) {
-  const headerLine = finder.amongRows(top) + 1;
-  const header = top[headerLine - 1];
-  if (!header) throw finder.refusalOf(top);
-  const columns = finder
-    .positionsIn(header)
-    .map((found) => ({ ...found, ...layout.fields[found.name], store: createCellStore() }));
-  const isLine = lineTest(columns.filter(({ inTotalRow }) => !inTotalRow));
-  const summed = columns.filter(({ inTotalRow }) => inTotalRow === 'sum');
-  const { maxLines = FILE_LIMITS.lines } = layout;
+function startGathering(sorter: RowSorter, faults: FaultList, separator?: string) {
+  const columns = sorter.columns.map((column) => ({ ...column, store: createCellStore(column) }));
   const lineNumbers: number[] = [];
   const totals: StatedTotal[] = [];
-  let line = 0;
-  let usualWidth: number | undefined;
-
-  /** Some files end every line but the header with a separator. Any other surplus has shifted the cells. */
-  function isTooWide(row: Cell[]) {
-    usualWidth ??= row.length;
-    return (
-      row.length > header!.length && (row.length !== usualWidth || row.slice(header!.length).some(isFilled))
-    );
-  }
-
-  /** A lone cell under a total, such as "End of report". */
-  const isFootnote = (row: Cell[]) =>
-    totals.at(-1)?.linesAbove === lineNumbers.length && row.filter(isFilled).length === 1;
-
-  function takeLine(row: Cell[]) {
-    if (lineNumbers.length === maxLines) {
-      throw new Refusal('too_large', `The file has more than the limit of ${counted(maxLines, 'line')}.`);
-    }
-    for (const { position, heading, store } of columns) {
-      const cell = row[position] ?? '';
-      if (typeof cell === 'string' && cell.length > FILE_LIMITS.cellLength) {
-        const limit = counted(FILE_LIMITS.cellLength, 'character');
-        throw new Refusal(
-          'too_large',
-          `Line ${line}, column ${quoted(heading)}: a cell can have at most ${limit}.`,
-        );
+  const taker: RowTaker = {
+    takeLine(row, line) {
+      for (const { position, heading, store } of columns) {
+        const cell = row[position] ?? '';
+        if (typeof cell === 'string' && cell.length > FILE_LIMITS.cellLength) {
+          throw new Refusal('too_large', `Line ${line}, column ${quoted(heading)}: ${CELL_LIMIT}.`);
+        }
+        store.put(lineNumbers.length, cell);
       }
-      store.put(lineNumbers.length, cell);
-    }
-    lineNumbers.push(line);
-  }
+      lineNumbers.push(line);
+    },
+    takeTotal(row, line) {
+      for (const { name, position, store, inTotalRow } of columns) {
+        const cell = row[position] ?? '';
+        // The label often stands just left of the amount, under the plays.
+        const isLabel = () => hasTotalWord(cell) && !/\d/.test(String(cell));
+        if (inTotalRow !== 'sum' || !isFilled(cell) || isLabel()) continue;
+        totals.push({ name, line, linesAbove: lineNumbers.length, code: store.codeOf(cell) });
+      }
+    },
+    takeBroken: (row, line, cause) => faults.add({ cause, line, value: row.join(separator) }),
+  };
+  return { take: (batch: RowBatch) => sorter.sort(batch, taker), columns, lineNumbers, totals, separator };
+}
 
-  function takeTotals(row: Cell[]) {
-    for (const { name, position, store } of summed.filter((column) => isFilled(row[column.position]))) {
-      totals.push({ name, line, linesAbove: lineNumbers.length, code: store.codeOf(row[position]!) });
-    }
+/** Gathers a file's cells, as yet unread, by column. */
+export async function gather(path: string, layout: FileLayout, profile: SourceProfile, faults: FaultList) {
+  const file = await stat(path).catch(() => null);
+  if (!file?.isFile()) throw new Refusal('not_found', `There is no file ${path}.`);
+  if (file.size > FILE_LIMITS.bytes) {
+    throw new Refusal('too_large', `A file can have at most ${FILE_LIMITS.bytes / MEGABYTE} MB.`);
   }
+  const header = createHeaderFinder(layout, profile);
+  let counter: RowSorter | undefined;
+  const count = (batch: RowBatch) => (counter ??= createRowSorter(batch, header, layout)).sort(batch);
+  let gathered = null as ReturnType<typeof startGathering> | null;
+  const take = (batch: RowBatch) =>
+    (gathered ??= startGathering(createRowSorter(batch, header, layout), faults, batch.separator)).take(
+      batch,
+    );
 
-  function take({ rows, misquoted }: RowBatch) {
-    rows.forEach((row, index) => {
-      line++;
-      // Pages that were joined into one file each bring the header again.
-      if (line <= headerLine || columns.every(({ position }) => row[position] === header![position])) return;
-      if (misquoted?.has(index)) faults.add({ cause: MISQUOTED, line, value: row.join(separator) });
-      else if (!isLine(row) || isFootnote(row)) takeTotals(row);
-      else if (isTooWide(row)) faults.add({ cause: TOO_WIDE, line, value: row.join(separator) });
-      else takeLine(row);
-    });
+  if (WORKBOOK.test(path)) {
+    take({ rows: await readWorkbook(path, header, profile.sheet) });
+  } else {
+    // Keeping cells is the slow part, so a file that may be too long is first only counted.
+    if (await hasMoreLinesThan(layout.maxLines ?? FILE_LIMITS.lines, path))
+      await readDelimited(path, header, count);
+    await readDelimited(path, header, take);
   }
-  return { take, columns, lineNumbers, totals, separator };
+  if (!gathered) throw header.refusalOf([]);
+  if (gathered.lineNumbers.length > 0) return gathered;
+  faults.refuseIfAny();
+  throw new Refusal('invalid', 'The file has a header but no lines.');
 }

@@ -9,6 +9,9 @@ import type { SourceProfile } from './profile';
 
 const HEADINGS_SHOWN = 60;
 
+/** `Net (%)` and `Net (€)` are other columns than `Net ($)`. */
+const keyWithUnit = (heading: string) => wordKey(heading) + heading.replace(/[^%\p{Sc}]/gu, '');
+
 const positionsOf = (row: readonly Cell[], heading: string, keyOf: (text: string) => string) =>
   row.flatMap((cell, position) => (cell !== '' && keyOf(String(cell)) === keyOf(heading) ? position : []));
 
@@ -23,8 +26,10 @@ export function createHeaderFinder({ fields, anyOf = [] }: FileLayout, { map, se
   const mappedHeadings = Object.values(map).map(foldText);
 
   function columnsFor(name: string, row: readonly Cell[]) {
-    const exact = positionsOf(row, headingOf(name), foldText);
-    const found = exact.length > 0 ? exact : positionsOf(row, headingOf(name), wordKey);
+    const heading = headingOf(name);
+    const exact = positionsOf(row, heading, foldText);
+    const looseKey = name in map ? keyWithUnit : wordKey;
+    const found = exact.length > 0 ? exact : positionsOf(row, heading, looseKey);
     return name in map ? found : found.filter((at) => !mappedHeadings.includes(foldText(String(row[at]))));
   }
 

@@ -1,22 +1,14 @@
-import { stat } from 'node:fs/promises';
 import { groupBy, isString, mapValues } from 'es-toolkit';
 import { minorDigits } from '@domain/money';
-import { Refusal } from '@domain/refusal';
 import { readColumn, type Column } from './column';
-import { createFaultList, type FaultList } from './faults';
+import { createFaultList } from './faults';
 import { Unreadable, type Cell, type Field, type Fields, type FileLayout } from './field';
 import type { WrittenNumber } from './fields/numbers';
-import type { RowBatch } from './files/batch';
-import { readDelimited } from './files/delimited';
-import { readWorkbook } from './files/workbook';
-import { startGathering } from './gather';
-import { createHeaderFinder } from './header';
-import { FILE_LIMITS, MEGABYTE } from './limits';
+import { gather } from './gather';
 import type { ReadingOptions } from './options';
-import { profileOf, type SourceProfile } from './profile';
+import { profileOf } from './profile';
 import { checkTotals } from './totals';
 
-const WORKBOOK = /\.(xls[xmb]?|ods|numbers)$/i;
 const USUAL_MINOR_DIGITS = 2;
 
 type ValueOf<Of> = Of extends Field<infer Value> ? Value : never;
@@ -32,23 +24,6 @@ export interface Table<Named extends Fields> {
   fault: (row: number, cause: string, where: { column?: Column; value?: Cell }) => void;
   /** Throws, with all the faults, if any is listed. */
   refuseIfFaulty: () => void;
-}
-
-async function gather(path: string, layout: FileLayout, profile: SourceProfile, faults: FaultList) {
-  const file = await stat(path).catch(() => null);
-  if (!file?.isFile()) throw new Refusal('not_found', `There is no file ${path}.`);
-  if (file.size > FILE_LIMITS.bytes) {
-    throw new Refusal('too_large', `A file can have at most ${FILE_LIMITS.bytes / MEGABYTE} MB.`);
-  }
-  const header = createHeaderFinder(layout, profile);
-  let gathered = null as ReturnType<typeof startGathering> | null;
-  const take = (batch: RowBatch) => (gathered ??= startGathering(batch, header, layout, faults)).take(batch);
-  if (WORKBOOK.test(path)) take({ rows: await readWorkbook(path, header, profile.sheet) });
-  else await readDelimited(path, header, take);
-  if (!gathered) throw header.refusalOf([]);
-  if (gathered.lineNumbers.length > 0) return gathered;
-  faults.refuseIfAny();
-  throw new Refusal('invalid', 'The file has a header but no lines.');
 }
 
 /** Reads a CSV, TSV or XLSX file. Faults in cells are only listed, so that the caller can add its own. */

@@ -20,7 +20,8 @@ export interface StatedTotal {
 
 /**
  * A total must be the sum of all lines or, as a subtotal, of those since an earlier total. It may be
- * rounded to the decimals that it shows, though to no fewer than `fewestPlaces`.
+ * rounded to the decimals that it shows, though to no fewer than `fewestPlaces`. Only a file that ends in a
+ * total has subtotals: in any other, a line with gaps that repeats the amount above it would pass for one.
  */
 export function checkTotals(
   column: Column<WrittenNumber>,
@@ -41,6 +42,7 @@ export function checkTotals(
   const sumsAbove = [0n, ...totals.map(({ linesAbove }) => sumUpTo(linesAbove))];
   sumUpTo(length);
 
+  const hasSubtotals = totals.at(-1)!.linesAbove === length;
   let wrong = 0;
   totals.forEach(({ line, code }, index) => {
     const stated = column.values[code];
@@ -50,13 +52,13 @@ export function checkTotals(
     if (!stated || !isSummable) return;
     const step = 10n ** BigInt(scale - clamp(decimalPlaces(stated.decimal), fewestPlaces, MICRO_DIGITS));
     const isStated = (sum: bigint) => 2n * magnitude(sum - byCode[code]!) <= step;
-    const above = sumsAbove[index + 1]!;
-    if (isStated(whole) || isStated(above - sumsAbove[index]!)) return;
-    let since = wrong < SEARCHES ? index : 0;
-    while (since >= 0 && !isStated(above - sumsAbove[since]!)) since--;
-    if (since >= 0) return;
+    const sumSince = (earlier: number) => sumsAbove[index + 1]! - sumsAbove[earlier]!;
+    if (isStated(whole)) return;
+    for (let since = index; hasSubtotals && since >= (wrong < SEARCHES ? 0 : index); since--) {
+      if (isStated(sumSince(since))) return;
+    }
     wrong++;
-    const expected = index === totals.length - 1 ? whole : above - sumsAbove[index]!;
+    const expected = hasSubtotals && index < totals.length - 1 ? sumSince(index) : whole;
     report('a total that the lines do not add up to', `, but the lines make ${toDecimal(expected)}`);
   });
 }

@@ -29,17 +29,17 @@ export async function memberFinder(society: Society, table: StatementTable, name
     const members = await society.members();
     return new Map(members.flatMap(({ email, ipiNumber }) => [email, ipiNumber].map((key) => [key, email])));
   });
-  const { cells, codeAt } = table.columns.member;
+  const { cells, values, codeAt } = table.columns.member;
   const namesOnlyOne = new Set(cells.filter(Boolean)).size <= 1;
 
-  async function identify(text: string) {
-    const key = memberKeySchema.safeParse(text).data;
+  async function identify(value: unknown) {
+    const key = memberKeySchema.safeParse(value).data;
     if (!named) return (key && (await directory()).get(key)) ?? NO_MEMBER;
     if (!key) return namesOnlyOne ? named : SOMEONE_ELSE;
     return key === named || (await directory()).get(key) === (await directory()).get(named)
       ? named
       : SOMEONE_ELSE;
   }
-  const members = await Promise.all(cells.map(String).map(identify));
+  const members = await Promise.all(values.map(identify));
   return { members, memberAt: (row: number) => members[codeAt(row)]! };
 }

@@ -11,10 +11,13 @@ const NAMESAKE = new Unreadable("The member's song of this title has another wor
 
 type SongNames = Record<'workCode' | 'iswc' | 'isrc' | 'title', string | null | undefined>;
 
-const looseTitle = (title: string) => foldText(title).replace(/[ ']/g, '');
+const looseTitle = (title: string) => foldText(title).replace(/[ '"]/g, '');
+
+/** A spreadsheet drops the zeros that a code starts with. */
+const looseCode = (code: string) => identifierKey(code).replace(/^0+(?=\d+$)/, '');
 
 const differ = (own: string | null, written: SongNames['iswc']) =>
-  own && written && identifierKey(own) !== identifierKey(written);
+  own && written && looseCode(own) !== looseCode(written);
 
 /** Gives a function that finds, among a member's works, the id of the song that a line names. */
 export function songMatcher(works: readonly WorkIdentity[]) {
@@ -29,11 +32,12 @@ export function songMatcher(works: readonly WorkIdentity[]) {
     });
     return (name: SongNames['title']) => [...((name && index().get(keyOf(name))) || [])];
   }
-  const byIdentifier = {
-    workCode: lookup(({ workCode }) => [workCode], identifierKey),
-    iswc: lookup(({ iswc }) => [iswc], identifierKey),
-    isrc: lookup(({ isrcs }) => isrcs, identifierKey),
-  };
+  const byIdentifier = [
+    ['workCode', lookup(({ workCode }) => [workCode], identifierKey)],
+    ['iswc', lookup(({ iswc }) => [iswc], identifierKey)],
+    ['isrc', lookup(({ isrcs }) => isrcs, identifierKey)],
+    ['workCode', lookup(({ workCode }) => [workCode], looseCode)],
+  ] as const;
   const byTitle = [
     lookup(({ title }) => [title], foldText),
     lookup(({ title }) => [title], looseTitle),
@@ -42,8 +46,8 @@ export function songMatcher(works: readonly WorkIdentity[]) {
 
   return (line: SongNames): string | Unreadable => {
     let failure = Object.values(line).some(Boolean) ? UNKNOWN : UNNAMED;
-    for (const identifier of ['workCode', 'iswc', 'isrc'] as const) {
-      const [song, rival] = byIdentifier[identifier](line[identifier]);
+    for (const [identifier, identified] of byIdentifier) {
+      const [song, rival] = identified(line[identifier]);
       if (rival) failure = SEVERAL;
       else if (song) return song.id;
     }

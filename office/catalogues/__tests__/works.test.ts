@@ -72,7 +72,7 @@ test('codes that a program took for numbers are restored, unless digits were los
     '70 00000000199',
   ]);
   expect(await read([{ work_code: '7.0' }, { work_code: '7.1' }])).toMatchObject([{ workCode: '7.0' }, {}]);
-  await expect(read([{ ipi: '1.23456777E+10' }])).rejects.toThrow('not a valid IPI');
+  await expect(read([{ work_code: '1.23457E+11' }])).rejects.toThrow('rounded by a spreadsheet');
 });
 
 test('a composer/author has the share in both groups', async () => {

@@ -20,6 +20,7 @@ test.each([
   ['+7', '7'],
   ['($3.10)', '-3.10'],
   ['$ (3.10)', '-3.10'],
+  [' $ -   ', '0'],
   ['-US$3.10', '-3.10'],
   ['3,10-', '-3.10'],
   ['−3.10', '-3.10'],
@@ -79,6 +80,8 @@ describe('1,234', () => {
 
   test('is a whole number as a count', () => {
     expect(readCells(countField, ['1,234', '12.00', '2.5'])).toEqual(['1234', '12.00', faultNaming('whole')]);
+    expect(readCells(countField, ['1.500'], { separator: ';' })).toEqual(['1500']);
+    expect(readCells(countField, ['1.500'], { separator: ',' })).toEqual([faultNaming('whole')]);
     expect(readCells(countField, ['1.000'], { separator: ';' })).toEqual([faultNaming('--decimal')]);
   });
 });

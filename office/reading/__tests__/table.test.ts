@@ -1,5 +1,5 @@
 import { truncateSync } from 'node:fs';
-import { range } from 'es-toolkit';
+import { range, sum } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/universal';
 import { temporaryFile } from '../../../test/support/commandLine';
@@ -41,6 +41,8 @@ test.each(
     'title rows with commas above semicolons':
       'Sales, all stores, all lands\n\nTitle;Q4\ntitle;played_at;amount\nLow Tide;Nov 23, 2024;1,25\nÜber;Nov, 2024;2,5',
     'empty rows and a repeated header': `${HEADER},,\n  \n${LINES.replace('\n', `\n\n${HEADER}`)},,\n`,
+    'a second file joined to it': `\uFEFF${HEADER}${LINES.replace('\n', '\n\uFEFF"title",played_at,amount\n')}`,
+    'a separator at the end of the header': HEADER.replace('\n', ',\n') + LINES,
     'a separator at the end of each line': HEADER + LINES.replaceAll('\n', ',\n'),
     'stray spaces and decomposed accents': `${HEADER}" Low\n\u00A0Tide ", 2024-11-23 , 1.25\nU\u0308ber,2024-11,2.5`,
     'a total and a footnote': `${HEADER}${LINES}Grand total:,,3.75\n\nEnd of report`,
@@ -66,6 +68,12 @@ test('lines and letters that straddle the pieces of a large file stay whole', as
   expect([lines.length, ...new Set(lines)]).toEqual([90_000, 'Über, 東京 東京 2024-11 2.5']);
 });
 
+test('a column of ever new figures keeps each, and its total is checked', async () => {
+  const amounts = range(60_000);
+  const lines = amounts.map((amount) => `A,2024-11,${amount}\n`).join('');
+  expect((await read(`${HEADER}${lines}Total,,${sum(amounts)}`)).at(-1)).toBe('A 2024-11 59999');
+});
+
 test.each([
   ['Windows-1252', Buffer.from(HEADER + LINES, 'latin1'), 'save it as "CSV UTF-8"'],
   ['UTF-16', Buffer.from(`${HEADER}Low Tide,2024-11,1`, 'utf16le'), 'save it as "CSV UTF-8"'],
@@ -83,6 +91,10 @@ test.each([
     'title,played_at,amount,note\nA,2024-11,1,\nB,2024-11,1,25,',
     /More cells.*line 3/s,
   ],
+  ['a shift in its first line', 'title,played_at,amount,note\nB,2024-11,1,25,\nA,2024-11,1,', 'than line 2'],
+  ['a cell left out', 'title,played_at,gross,amount,fee\nA,2024-11,10,9,1\nA,2024-11,9,1', /Fewer.*line 3/s],
+  ['stray quotation marks that pair up', `${HEADER}"A,2024-11,1\nB 12",2024-11,2`, /quotation mark.*line 2/s],
+  ['a merged cell that repeats an amount', `${HEADER}A,2024-11,1\n,,1\n${LINES}`, 'the lines make 4.75'],
   ['an open quotation mark', `${HEADER}${LINES}"Low Tide,2024-11,1\n${LINES}`, /quotation mark.*line 4/s],
   ['a line without end', `${HEADER}"${LINES.repeat(100_000)}`, 'Line 2 does not end'],
   ['a failed formula', `${HEADER}#N/A,2024-11,1`, 'a spreadsheet error'],
@@ -92,6 +104,7 @@ test.each([
 test('a file past its limits is refused', async () => {
   const path = temporaryFile('large.csv', HEADER + LINES);
   await expect(readTable(path, { fields, maxLines: 1 }, {})).rejects.toThrow('limit of 1 line');
+  await expect(readTable(path, { fields, maxLines: 2 }, {})).resolves.toHaveLength(2);
   truncateSync(path, FILE_LIMITS.bytes + 1);
   await expect(readTable(path, { fields }, {})).rejects.toThrow('at most 1024 MB');
   truncateSync(path);
@@ -128,6 +141,9 @@ describe('reading options', () => {
       'A 2024-05 0',
     ]);
   });
+
+  test('never take a column in another unit for the one that is mapped', () =>
+    expect(read(content.replace('$', '€'), options)).rejects.toThrow('no column "Net ($)"'));
 
   test('are kept in a profile, over which typed ones win', async () => {
     const profile = temporaryFile('source.json', '');

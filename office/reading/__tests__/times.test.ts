@@ -70,6 +70,7 @@ test.each([
   '2024',
   'Nov 23',
   '2024-Q1',
+  '20243',
   2024.1,
   '1899-12-31',
   '2024-11-23 24:30',
@@ -103,9 +104,24 @@ test('a whole spreadsheet day is midnight only among times', () => {
 test.each(
   each({
     '06:05': ['6:05', '06:05:40', '6.05', '0605', '060540', 605, '6:05am', '6 h 05', 0.253472222],
-    '00:30': ['0.30', '12:30 AM'],
+    '00:30': ['0.30', '12:30 AM', '2024-11-23 00:30:00', '12/30/1899 12:30:00 AM'],
   }),
 )('the time %p is %s', (cell, clock) => expect(readCells(clockField, [cell])).toEqual([clock]));
+
+test('a column of nothing but midnights holds days', () => {
+  const days = ['2024-11-23', '2024-11-24', '2024-11-25'];
+  expect(
+    readCells(
+      playTimeField,
+      days.map((day) => `${day} 00:00:00`),
+    ),
+  ).toEqual(days);
+});
+
+test('times that lost their leading zeros follow the rest of their column', () => {
+  expect(readCells(clockField, [211400, 1500])).toEqual(['21:14', '00:15']);
+  expect(readCells(clockField, [2114, 15])).toEqual(['21:14', '00:15']);
+});
 
 test.each(['6', '6:5', '6:60', '25:00', 'noon'])('%p is no time', (cell) => {
   expect(readCells(clockField, [cell])).toEqual([faultNaming('not a time')]);

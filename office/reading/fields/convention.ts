@@ -11,7 +11,7 @@ interface Rivals<Way extends string, Value> {
   expected: string;
   read: (cell: Cell, way: Way) => Value | null;
   /** The way to take where no cell decides. */
-  fallback?: () => NoInfer<Way> | undefined;
+  fallback?: NoInfer<Way>;
 }
 
 /**
@@ -27,7 +27,7 @@ export function settleConvention<Way extends string, Value>(
   const unreadable = new Unreadable(`not ${expected}`);
   const witness = chosen ? undefined : cells.find((cell) => !read(cell, first) !== !read(cell, second));
   const way =
-    witness === undefined ? (chosen ?? fallback?.()) : [first, second].find((one) => read(witness, one));
+    witness === undefined ? (chosen ?? fallback) : [first, second].find((one) => read(witness, one));
 
   if (!way) {
     const choice = `${option} ${first} or ${option} ${second}`;

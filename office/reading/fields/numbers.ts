@@ -3,7 +3,7 @@ import { LIMITS } from '@domain/limits';
 import { Refusal } from '@domain/refusal';
 import { tidyText } from '@domain/text';
 import { quoted } from '../faults';
-import { Unreadable, type Cell, type Field } from '../field';
+import { anyHas, Unreadable, type Cell, type Conventions, type Field } from '../field';
 import type { DecimalMark } from '../options';
 import { settleConvention } from './convention';
 import { currencySignIn } from './currencies';
@@ -18,6 +18,7 @@ export interface WrittenNumber {
 /** A spreadsheet keeps 15 digits. What its cell holds beyond them is the noise of binary fractions. */
 const SPREADSHEET_DIGITS = 15;
 const LONGEST_NUMBER = 100;
+const NO_COUNT = new Unreadable('not a whole number of at most a trillion');
 
 /** Most cells are no more than this, and a file can have a million different ones. */
 const BARE: Record<DecimalMark, RegExp> = { point: /^-?\d+(\.\d+)?$/, comma: /^-?\d+(,\d+)?$/ };
@@ -36,8 +37,10 @@ function readNumber(cell: Cell, mark: DecimalMark): WrittenNumber | null {
   if (cell.length > LONGEST_NUMBER) return null;
   if (BARE[mark].test(cell)) return { decimal: cell.replace(',', '.'), sign: null };
   const sign = currencySignIn(cell);
-  const [, before, digits = '', exponent, after] =
-    SIGNED.exec(sign ? cell.replace(sign, '').trim() : cell) ?? [];
+  const figure = sign ? cell.replace(sign, '').trim() : cell;
+  // A spreadsheet's accounting format writes zero as `$ -`.
+  if (sign && figure === '-') return { decimal: '0', sign };
+  const [, before, digits = '', exponent, after] = SIGNED.exec(figure) ?? [];
   const [, grouped = '', , fraction] = DIGITS[mark].exec(digits) ?? [];
   const whole = grouped.replace(/\D/g, '');
   if (!(whole || fraction) || !AROUND.test(`${before}|${after}`) || (exponent && whole !== grouped))
@@ -47,27 +50,33 @@ function readNumber(cell: Cell, mark: DecimalMark): WrittenNumber | null {
   return { decimal: exponent ? Big(`${plain}e${exponent}`).toFixed() : plain, sign };
 }
 
-const numberField = (read: typeof readNumber, expected: string): Field<WrittenNumber> => ({
+/** `otherwise` is the mark of a column in which no cell decides, short of a comma-separated file's lone point. */
+const numberReader = (cells: readonly Cell[], { decimal, separator }: Conventions, otherwise?: DecimalMark) =>
+  settleConvention(cells, decimal, {
+    ways: { point: 'a decimal point', comma: 'a decimal comma' },
+    option: '--decimal',
+    expected: 'a number',
+    read: readNumber,
+    fallback: separator === ',' && anyHas(cells, /\d\.\d/) ? 'point' : otherwise,
+  });
+
+export const amountField: Field<WrittenNumber> = { inTotalRow: 'sum', readerFor: numberReader };
+
+const isCount = ({ decimal, sign }: WrittenNumber) =>
+  !sign && !/\.\d*[1-9]/.test(decimal) && Math.abs(Number(decimal)) <= LIMITS.countPerLine;
+
+/** Plays or streams. As a count is whole, the mark in `1,234` groups its thousands. */
+export const countField: Field<WrittenNumber> = {
   inTotalRow: 'sum',
-  readerFor: (cells, { decimal, separator }) =>
-    settleConvention(cells, decimal, {
-      ways: { point: 'a decimal point', comma: 'a decimal comma' },
-      option: '--decimal',
-      expected,
-      read,
-      fallback: () =>
-        separator === ',' && cells.some((cell) => /\d\.\d/.test(String(cell))) ? 'point' : undefined,
-    }),
-});
-
-export const amountField = numberField(readNumber, 'a number');
-
-/** Plays or streams. As a count is whole, `1,234` can only be read one way. */
-export const countField = numberField((cell, mark) => {
-  const number = readNumber(cell, mark);
-  if (!number || number.sign || /\.\d*[1-9]/.test(number.decimal)) return null;
-  return Math.abs(Number(number.decimal)) <= LIMITS.countPerLine ? number : null;
-}, 'a whole number of at most a trillion');
+  readerFor(cells, conventions) {
+    const mark = anyHas(cells, /,\d*[1-9]/) ? 'point' : anyHas(cells, /\.\d*[1-9]/) ? 'comma' : undefined;
+    const read = numberReader(cells, conventions, mark);
+    return (cell) => {
+      const number = read(cell);
+      return number instanceof Unreadable || isCount(number) ? number : NO_COUNT;
+    };
+  },
+};
 
 /** Reads one amount from the command line, written in any way that a file may write it. */
 export function readTypedAmount(typed: string, decimal?: DecimalMark): WrittenNumber {

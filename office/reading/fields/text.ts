@@ -3,6 +3,9 @@ import { LIMITS } from '@domain/limits';
 import { characterCount, foldText } from '@domain/text';
 import { plainField, Unreadable, type Field } from '../field';
 
+const WITH_EXPONENT = /^(\d)[.,](\d+)e\+?(\d+)$/i;
+const ROUNDED = new Unreadable('rounded by a spreadsheet. Use the file as its source wrote it');
+
 /** What two spellings of a heading or keyword have in common: its letters and digits. */
 export const wordKey = (text: string) => foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
 
@@ -21,7 +24,7 @@ export const orPlaceholder = <Value>(field: Field<Value>): Field<Value | null> =
 
 /** `199.0` or `1.99E+02` as `199`; nothing where the exponent has cost digits. */
 function digitsOf(text: string) {
-  const [, first, rest = '', exponent] = /^(\d)\.(\d+)e\+?(\d+)$/i.exec(text) ?? [];
+  const [, first, rest = '', exponent] = WITH_EXPONENT.exec(text) ?? [];
   return rest.length === Number(exponent) ? `${first}${rest}` : /^(\d+)\.0$/.exec(text)?.[1];
 }
 
@@ -30,7 +33,10 @@ export const asCodes = <Value>(field: Field<Value>): Field<Value> => ({
   readerFor(cells, conventions) {
     const read = field.readerFor(cells, conventions);
     const wereNumbers = cells.map(String).every((text) => !/^\d+\.\d+$/.test(text) || digitsOf(text));
-    return (cell) => read((wereNumbers && digitsOf(String(cell))) || cell);
+    return (cell) => {
+      const code = (wereNumbers && digitsOf(String(cell))) || String(cell);
+      return WITH_EXPONENT.test(code) ? ROUNDED : read(code);
+    };
   },
 });
 

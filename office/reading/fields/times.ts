@@ -1,16 +1,19 @@
 import { memoize } from 'es-toolkit';
 import { dateOf, twoDigits } from '@domain/calendar';
-import { Unreadable, type Cell, type Field } from '../field';
+import { anyHas, Unreadable, type Cell, type Field } from '../field';
 import type { DateOrder } from '../options';
 import { readCalendarDate } from './calendarDate';
 import { settleConvention } from './convention';
 
 const DAY_MS = 86_400_000;
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
-/** A spreadsheet's count of days, from 1954 to 2064, with the time as its fraction. */
-const SERIAL = /^[2-5]\d{4}([.,]\d+)?$/;
+/** A spreadsheet's count of days, from 1968 to 2064, with the time as its fraction. `20243` is a quarter. */
+const SERIAL = /^(2[5-9]|[3-5]\d)\d{3}([.,]\d+)?$/;
 const DAY_FRACTION = /^0([.,]\d+)?$/;
 const YEAR_AT_EITHER_END = /^\d\d-\d\d-\d\d(?!\d)/;
+const LEADING_DATE = /^(\d{4}([-/.]\d\d?){2}|(\d\d?[-/.]){2}\d{4})[ T]/;
+/** A database exports a day as its midnight. This many days with no other time are no coincidence. */
+const FEWEST_MIDNIGHTS = 3;
 
 /** Seconds are dropped, and so is a zone: the time stays the broadcaster's wall clock. */
 const CLOCK =
@@ -60,7 +63,12 @@ export const playTimeField: Field<string> = {
     const unsure = new Unreadable(
       'could have the year first. If it is last, say so with --date-order dmy or mdy',
     );
-    return (cell) => (!dateOrder && YEAR_AT_EITHER_END.test(String(cell)) ? unsure : settled(cell));
+    const atMidnight = (cell: Cell) => (read(cell, 'dmy') ?? read(cell, 'mdy'))?.endsWith('T00:00');
+    const areDays = cells.length >= FEWEST_MIDNIGHTS && cells.every(atMidnight);
+    return (cell) => {
+      const playedAt = !dateOrder && YEAR_AT_EITHER_END.test(String(cell)) ? unsure : settled(cell);
+      return areDays && typeof playedAt === 'string' ? playedAt.slice(0, 10) : playedAt;
+    };
   },
 };
 
@@ -68,15 +76,18 @@ export const playTimeField: Field<string> = {
 export const clockField: Field<string> = {
   readerFor(cells) {
     // As text, 0.30 is half past midnight, unless the column shows that it holds fractions of a day.
-    const hasFractions = cells.some((cell) => /^0[.,]\d{3}/.test(String(cell)));
+    const hasFractions = anyHas(cells, /^0[.,]\d{3}/);
     const hasHours = cells.some((cell) => Number(cell) >= 1);
-    const unreadable = new Unreadable('not a time of day');
+    // A spreadsheet drops the zeros of 001500, a quarter past midnight.
+    const digits = anyHas(cells, /^\d{5,6}$/) ? 6 : anyHas(cells, /^\d{3,4}$/) ? 4 : 0;
+    const unreadable = new Unreadable('not a time of day. To ignore the column, use --set time=');
     return (cell) => {
       const text = String(cell);
       if (DAY_FRACTION.test(text) && (hasFractions || (typeof cell === 'number' && !hasHours))) {
         return momentOf(text).toISOString().slice(11, 16);
       }
-      return readClock(text) ?? unreadable;
+      const clock = /^\d+$/.test(text) ? text.padStart(digits, '0') : text.replace(LEADING_DATE, '');
+      return readClock(clock) ?? unreadable;
     };
   },
 };

@@ -7,13 +7,13 @@ import { Refusal } from '@domain/refusal';
 import { withProgress } from '../../progress';
 import type { HeaderFinder } from '../header';
 import { FILE_LIMITS, MEGABYTE } from '../limits';
-import type { RowBatch } from './batch';
+import type { RowBatch } from '../rows';
 
 const PIECE_BYTES = MEGABYTE / 8;
 const NOT_UTF8 =
   'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8" or as an .xlsx workbook.';
 
-/** The file's text in pieces, with one kind of line end: a file edited on two systems has two. */
+/** The file's text in pieces. Files that were joined each bring their own byte-order mark and line ends. */
 async function* textOf(path: string, advance: (bytes: number) => void) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   function decode(bytes?: Buffer) {
@@ -23,7 +23,7 @@ async function* textOf(path: string, advance: (bytes: number) => void) {
   }
   let endedInReturn = false;
   for await (const bytes of createReadStream(path, { highWaterMark: PIECE_BYTES }) as AsyncIterable<Buffer>) {
-    const text = decode(bytes);
+    const text = decode(bytes).replaceAll('\uFEFF', '');
     yield text.slice(endedInReturn && text.startsWith('\n') ? 1 : 0).replace(/\r\n?/g, '\n');
     endedInReturn = text.endsWith('\r');
     advance(bytes.length);
@@ -40,6 +40,20 @@ function separatorOf(start: string, header: HeaderFinder) {
   return Papa.parse(sample, { preview: 1, skipEmptyLines: 'greedy' }).meta.delimiter;
 }
 
+/** Two stray quotation marks pair up, and the parser takes the lines between them for one cell. */
+const holdsLines = (row: string[], separator: string) =>
+  row.some((cell) => cell.includes('\n') && cell.split(separator).length >= Math.max(row.length, 2));
+
+/** Counts lines of text, which are at least as many as the file's rows. */
+export async function hasMoreLinesThan(most: number, path: string) {
+  let lines = 1;
+  for await (const text of createReadStream(path, 'latin1') as AsyncIterable<string>) {
+    lines += text.split(text.includes('\n') ? '\n' : '\r').length - 1;
+    if (lines > most) return true;
+  }
+  return false;
+}
+
 /** Streams a CSV or TSV file. */
 export async function readDelimited(path: string, header: HeaderFinder, take: (batch: RowBatch) => void) {
   await withProgress('Reading', (await stat(path)).size, (advance) => {
@@ -50,14 +64,15 @@ export async function readDelimited(path: string, header: HeaderFinder, take: (b
       Papa.parse<string[]>(text, {
         newline: '\n',
         delimiter: (start) => separatorOf(start, header),
-        chunk({ data: rows, errors, meta }) {
+        chunk({ data: rows, errors, meta: { delimiter: separator } }) {
           lines += rows.length;
           piecesWithoutRow = rows.length > 0 ? 0 : piecesWithoutRow + 1;
           if (piecesWithoutRow * PIECE_BYTES > FILE_LIMITS.lineBytes) {
             throw new Refusal('too_large', `Line ${lines + 1} does not end. Is a quotation mark left open?`);
           }
-          if (rows.length > 0)
-            take({ rows, separator: meta.delimiter, misquoted: new Set(errors.map(({ row }) => row)) });
+          const misquoted = new Set(errors.map(({ row }) => row));
+          rows.forEach((row, index) => holdsLines(row, separator) && misquoted.add(index));
+          if (rows.length > 0) take({ rows, separator, misquoted });
         },
         complete,
         error,

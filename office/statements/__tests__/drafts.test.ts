@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { sumBy } from 'es-toolkit';
+import { mapValues, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { LIMITS } from '@domain/limits';
 import { unitsToCents, unitsToMicros } from '@domain/money';
@@ -23,7 +23,7 @@ const work = (id, title, more = {}) => ({
 const WORKS = [
   work('tide', 'Low Tide', { iswc: 'T-034.524.680-1', isrcs: ['USS1Z9900001', 'USS1Z9900002'] }),
   work('cafe', "Don't Close the Café", { altTitle: 'Last Orders' }),
-  work('intro1', 'Intro'),
+  work('intro1', 'Intro', { workCode: '0042' }),
   work('intro2', 'Intro', { isrcs: ['USS1Z9900003'] }),
 ];
 const society = {
@@ -59,7 +59,8 @@ test.each([
   [{ work_code: 'N/A', isrc: 'GBAAA0000001' }, 'tide'],
   [{ title: 'DON’T  CLOSE THE CAFE' }, 'cafe'],
   [{ title: 'Dont Close The Cafe', iswc: 'T0000000010' }, 'cafe'],
-  [{ title: 'last orders' }, 'cafe'],
+  [{ title: 'last “orders”' }, 'cafe'],
+  [{ work_code: '42', title: 'Intro' }, 'intro1'],
 ])('%j names the song %s', async (line, songId) => expect(await linesOf([line])).toMatchObject([{ songId }]));
 
 test.each([
@@ -70,6 +71,7 @@ test.each([
   [{ iswc: 'T0000000010' }, 'another work code or ISWC'],
   [{ channel: '' }, '"channel": empty'],
   [{ channel: 'x'.repeat(201) }, 'longer than 200'],
+  [{ channel: 'Total' }, 'looks like a subtotal'],
   [{ channel_type: 'cinema' }, '--alias channel_type:'],
   [{ time: '21:14' }, 'whole month'],
   [{ currency: 'GBP' }, /in EUR.*"GBP"/s],
@@ -77,6 +79,21 @@ test.each([
   [{ amount: '9100000000' }, 'too much to count exactly'],
   [{ member: TWO }, 'not the member that --member names'],
 ])('%j is refused', (line, cause) => expect(read([{}, line])).rejects.toThrow(cause));
+
+test("a total's label may stand under the plays", async () => {
+  const total = { ...mapValues(USUAL, () => ''), plays: 'Total:', amount: '1' };
+  expect(await linesOf([{}, total])).toHaveLength(1);
+});
+
+test('a line with one gap is no total for a word in its title, but a subtotal is', async () => {
+  const options = {
+    member: ONE,
+    set: ['played_at=2024-11', 'channel_type=radio'],
+    alias: ['country:=ZZ', 'title:Total Calm=Low Tide'],
+  };
+  const lines = [{}, { title: 'Total Calm', country: '' }, { channel: 'Wave Total', country: '', amount: 2 }];
+  expect(await read(lines, options)).toMatchObject({ drafts: [{ totalCents: 200 }] });
+});
 
 test('a fault in one cell hides none in another', async () => {
   await expect(read([{ title: 'High Tide', amount: 'free', country: 'Atlantis' }])).rejects.toThrow(
@@ -116,7 +133,7 @@ test('each line keeps its precision, and a month spans all its days', async () =
 
 describe('a member column', () => {
   test('makes one statement a member, by e-mail or IPI, each with its own songs and currency', async () => {
-    const lines = [{ member: 'ONE@example.test' }, { member: TWO, currency: 'JPY' }, { member: '199' }];
+    const lines = [{ member: 'ONE@example.test' }, { member: TWO, currency: 'JPY' }, { member: '199.0' }];
     expect(await read(lines, {})).toMatchObject({
       isDistribution: true,
       drafts: [
