@@ -18,11 +18,11 @@ function failureOf(error: Error) {
   return { code: error instanceof CommanderError ? 'invalid' : 'failed', message };
 }
 
-function reportFailure(error: Error) {
+function reportFailure(error: Error, args: string[]) {
   // Commander prints its own errors, and ends `--help` with one too.
   if (!(error instanceof CommanderError)) console.error(error.message);
   else if (error.exitCode === 0) return;
-  if (process.argv.includes('--json')) console.log(JSON.stringify(failureOf(error)));
+  if (args.includes('--json')) console.log(JSON.stringify(failureOf(error)));
   process.exitCode = 1;
 }
 
@@ -41,5 +41,7 @@ export function createOfficeProgram(deployment: Deployment) {
   return program;
 }
 
-export const runOffice = (deployment: Deployment) =>
-  createOfficeProgram(deployment).parseAsync().catch(reportFailure);
+export const runOffice = (deployment: Deployment, args = process.argv.slice(2)) =>
+  createOfficeProgram(deployment)
+    .parseAsync(args, { from: 'user' })
+    .catch((error: Error) => reportFailure(error, args));

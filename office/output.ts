@@ -1,5 +1,9 @@
 import Table from 'cli-table3';
+import { chunk } from 'es-toolkit';
 import { centsToDecimal } from '@domain/money';
+
+/** The library's time grows with the square of a table's length. */
+const ROWS_PER_TABLE = 100;
 
 type Cell = string | number | null;
 
@@ -17,9 +21,12 @@ export function tableOf<Row>(
   if (rows.length === 0) return 'None.';
   const head = Object.keys(columns);
   const colAligns = head.map((heading) => (figures.includes(heading) ? 'right' : 'left'));
-  const table = new Table({ head, colAligns, style: { head: [], border: [], compact: true } });
-  for (const row of rows) table.push(Object.values(columns).map((cell) => cell(row)));
-  return table.toString();
+  const tables = chunk(rows, ROWS_PER_TABLE).map((some) => {
+    const table = new Table({ head, colAligns, style: { head: [], border: [], compact: true } });
+    for (const row of some) table.push(Object.values(columns).map((cell) => cell(row)));
+    return table.toString();
+  });
+  return tables.join('\n');
 }
 
 /** `1 line`, `37,647 lines`. */

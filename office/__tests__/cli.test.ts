@@ -1,4 +1,4 @@
-import { runOfficeCommand } from '../../test/support/commandLine';
+import { spawnSync } from 'node:child_process';
 import { createOfficeProgram } from '../cli';
 
 const leavesOf = (command, name) =>
@@ -22,17 +22,11 @@ test.each(leavesOf(createOfficeProgram({ signIn() {} }), ''))(
   },
 );
 
-test('a slip in an option fails with JSON too', async () => {
-  const { ok, stdout } = await runOfficeCommand(
-    'statement',
-    'publish',
-    'lines.csv',
-    '--period',
-    '2026-03-31..2026-01-01',
-    '--json',
-  );
-  expect([ok, JSON.parse(stdout)]).toEqual([
-    false,
+test('a slip in an option ends the process with a failure, and with JSON too', () => {
+  const command = 'statement publish lines.csv --period 2026-03-31..2026-01-01 --json';
+  const { status, stdout } = spawnSync('node', ['--import', 'tsx', 'office/main.ts', ...command.split(' ')]);
+  expect([status, JSON.parse(stdout)]).toEqual([
+    1,
     { code: 'invalid', message: expect.stringContaining('two dates in order') },
   ]);
 });

@@ -1,18 +1,23 @@
-import { execFile } from 'node:child_process';
 import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-/** Runs the back office's command line against the local backend. */
-export const runOfficeCommand = (...args) =>
-  new Promise<{ ok: boolean; stdout: string; stderr: string }>((resolve) => {
-    execFile(
-      'node',
-      ['--import', 'tsx', 'dev/office.ts', ...args],
-      { maxBuffer: 1 << 26 },
-      (error, stdout, stderr) => resolve({ ok: !error, stdout, stderr }),
-    );
-  });
+/** Runs the back office's command line against the local backend, in this process and so one at a time. */
+export async function runOfficeCommand(...args) {
+  const { runOffice } = await import('../../office/cli');
+  const { localDeployment } = await import('../../dev/backend/deployment');
+  const printed = { stdout: '', stderr: '' };
+  const { log, error } = console;
+  console.log = (text) => (printed.stdout += `${text}\n`);
+  console.error = (text) => (printed.stderr += `${text}\n`);
+  try {
+    await runOffice(localDeployment, args);
+    return { ok: !process.exitCode, ...printed };
+  } finally {
+    Object.assign(console, { log, error });
+    process.exitCode = undefined;
+  }
+}
 
 /** Runs a command that must succeed, and gives its JSON. */
 export async function officeJson(...args) {
