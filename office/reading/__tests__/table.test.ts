@@ -172,6 +172,10 @@ describe('a workbook', () => {
     return Buffer.from(await blob.arrayBuffer());
   }
   const readSheets = async (sheets, options?) => read(await workbook(sheets), options, 'file.XLSX');
+  async function readEdited(rows, part, edit) {
+    const parts = unzipSync(await workbook({ Lines: rows }));
+    return read(zipSync({ ...parts, [part]: strToU8(edit(strFromU8(parts[part]))) }), {}, 'file.xlsx');
+  }
 
   test('gives its numbers, dates and times without noise', async () => {
     const rows = [
@@ -191,6 +195,18 @@ describe('a workbook', () => {
     expect(await readSheets({ Lines: rows })).toEqual(['A 2024-11-23 1 21:14']);
   });
 
+  test('does not take 25:30 for the morning of the same day', async () => {
+    const rows = [header, ['A', '2024-11-23', 1, { value: 25.5 / 24, type: Number, format: '[h]:mm' }]];
+    await expect(readSheets({ Lines: rows })).rejects.toThrow('"25:30:00"');
+  });
+
+  test('counts its days from 1904 where LibreOffice says so', async () => {
+    const rows = [header, ['A', moment('2020-11-22T00:00'), 1, moment('1899-12-30T21:14')]];
+    const from1904 = (xml) =>
+      xml.replace(/<workbookPr[^>]*>/, '').replace('<sheets', '<workbookPr date1904="true"/>$&');
+    expect(await readEdited(rows, 'xl/workbook.xml', from1904)).toEqual(['A 2024-11-23 1 21:14']);
+  });
+
   test('needs --sheet where several have the columns', async () => {
     const sheets = { Radio: [header, ['A', '2024-11', 1]], TV: [header, ['B', '2024-11', 2]] };
     await expect(readSheets(sheets)).rejects.toThrow('--sheet');
@@ -198,10 +214,9 @@ describe('a workbook', () => {
   });
 
   test('has a fault, not an empty cell, where a formula failed', async () => {
-    const parts = unzipSync(await workbook({ Lines: [header, ['A', '2024-11', 1, 999]] }));
-    const sheet = 'xl/worksheets/sheet1.xml';
-    parts[sheet] = strToU8(strFromU8(parts[sheet]).replace('><v>999<', ' t="e"><v>#REF!<'));
-    await expect(read(zipSync(parts), {}, 'file.xlsx')).rejects.toThrow('line 2: "#REF!"');
+    const rows = [header, ['A', '2024-11', 1, 999]];
+    const failed = (xml) => xml.replace('><v>999<', ' t="e"><v>#REF!<');
+    await expect(readEdited(rows, 'xl/worksheets/sheet1.xml', failed)).rejects.toThrow('line 2: "#REF!"');
   });
 
   test('is refused unopened where it would unpack past the limit', async () => {

@@ -4,7 +4,13 @@ import readSheets from 'read-excel-file/node';
 import { Refusal } from '@domain/refusal';
 import { FILE_LIMITS, MEGABYTE } from '../limits';
 
-const ERROR_CELL = ' t="e"';
+/** What the library would misread in silence, each with a spelling that it reads rightly. */
+const RESPELLINGS = [
+  // It takes `#REF!` for an empty cell, which would count as one play. As text, it is a fault.
+  [' t="e"', ' t="str"'],
+  // It overlooks how LibreOffice says that days count from 1904, which would move them by four years.
+  [' date1904="true"', ' date1904="1"'],
+] as const;
 
 const asBuffer = (bytes: Uint8Array) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -20,18 +26,21 @@ function unpack(workbook: Buffer) {
   return mapValues(parts, asBuffer);
 }
 
-/** The library takes `#REF!` for an empty cell, which would count as one play. As text, it is a fault. */
-function withErrorsAsText(workbook: Buffer) {
+function respelled(workbook: Buffer) {
   const parts = unpack(workbook);
-  if (!Object.values(parts).some((part) => part.includes(ERROR_CELL))) return workbook;
-  const retyped = (part: Buffer) =>
-    Buffer.from(part.toString('latin1').replaceAll(ERROR_CELL, ' t="str"'), 'latin1');
-  return asBuffer(zipSync(mapValues(parts, retyped), { level: 0 }));
+  const needed = RESPELLINGS.filter(([from]) => Object.values(parts).some((part) => part.includes(from)));
+  if (needed.length === 0) return workbook;
+  const respell = (part: Buffer) =>
+    Buffer.from(
+      needed.reduce((xml, [from, to]) => xml.replaceAll(from, to), part.toString('latin1')),
+      'latin1',
+    );
+  return asBuffer(zipSync(mapValues(parts, respell), { level: 0 }));
 }
 
 export async function sheetsOf(workbook: Buffer) {
   try {
-    return await readSheets(withErrorsAsText(workbook));
+    return await readSheets(respelled(workbook));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     const cause = 'The file is not an .xlsx workbook, or is damaged or has a password.';

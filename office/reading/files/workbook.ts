@@ -1,12 +1,18 @@
 import { readFile } from 'node:fs/promises';
+import { twoDigits } from '@domain/calendar';
 import { Refusal } from '@domain/refusal';
 import { foldText } from '@domain/text';
 import { quoted } from '../faults';
 import type { Cell } from '../field';
 import type { HeaderFinder } from '../header';
 
-/** A time without a date is stored as a moment of the workbook's day zero, in 1899 or 1904. */
-const LAST_DAY_ZERO = '1904-01-02';
+/** A time without a date is stored as a moment of the workbook's day zero, in 1899 or 1904; 25:30 a day on. */
+const HOURS_FROM_DAY_ZERO: Record<string, number> = {
+  '1899-12-30': 0,
+  '1899-12-31': 24,
+  '1904-01-01': 0,
+  '1904-01-02': 24,
+};
 
 /** Dates are stored as fractions of a day, which can fall just short of their second. */
 function dateAndTime(moment: Date) {
@@ -23,7 +29,8 @@ function toCells(rows: unknown[][]): Cell[][] {
     if (typeof value === 'boolean') return String(value);
     if (!(value instanceof Date)) return (value ?? '') as Cell;
     const { date, time } = dateAndTime(value);
-    if (date <= LAST_DAY_ZERO) return time;
+    const hours = HOURS_FROM_DAY_ZERO[date];
+    if (hours !== undefined) return twoDigits(hours + parseInt(time)) + time.slice(2);
     return hasTimes[column] ? `${date} ${time}` : date;
   }
   return rows.map((row) => row.map(toCell));
