@@ -4,7 +4,7 @@ import type { Sent } from '@domain/calls/call';
 import { addMember, listMembers, updateMember, type MemberEntry } from '@domain/calls/office/members';
 import { LOCALES } from '@domain/locales';
 import type { OfficeClient } from '../client';
-import { addCommand, memberOption } from '../command';
+import { addCommand, memberOption, replaceAccountOption } from '../command';
 import { printResult, tableOf } from '../output';
 
 const NAME_HELP = 'the name that documents and party search show';
@@ -12,9 +12,6 @@ const NAME_HELP = 'the name that documents and party search show';
 const roleOption = () => new Option('--role <role>').choices(memberRoleSchema.options);
 const localeOption = () =>
   new Option('--locale <language>', 'the language of their app and mails').choices(LOCALES);
-
-export const replaceAccountOption = () =>
-  new Option('--replace-account', 'first delete an account that someone else made under the address');
 
 const nameOf = ({ name, email }: MemberEntry) => `${name} <${email}>`;
 

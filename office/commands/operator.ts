@@ -1,8 +1,7 @@
 import type { Command } from '@commander-js/extra-typings';
 import type { Deployment } from '../client';
-import { addCommand } from '../command';
+import { addCommand, replaceAccountOption } from '../command';
 import { printResult } from '../output';
-import { replaceAccountOption } from './member';
 
 /** The Admin SDK is slow to load, and no other command needs it. */
 const loadOperators = () => import('../operators');

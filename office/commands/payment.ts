@@ -1,10 +1,9 @@
-import { Option, type Command, type CommandUnknownOpts } from '@commander-js/extra-typings';
+import type { Command } from '@commander-js/extra-typings';
 import { dateSchema, referenceSchema } from '@domain/calls/fields';
 import { listMemberPayments } from '@domain/calls/office/payments';
 import type { PaymentMove } from '@domain/payments';
-import { Refusal } from '@domain/refusal';
 import type { OfficeClient } from '../client';
-import { addCommand, checkedBy, memberOption } from '../command';
+import { addCommand, addOneOrAllCommand, checkedBy, memberOption } from '../command';
 import { moneyText, printResult, tableOf } from '../output';
 import { movePayments } from '../payments/move';
 import { withReadingOptions } from '../reading/options';
@@ -20,26 +19,16 @@ const MOVES: { move: PaymentMove; summary: string; example: string }[] = [
   { move: 'cancel', summary: 'Remove a scheduled payment.', example: '--member writer@example.org' },
 ];
 
-/** A whole distribution has to be asked for, so that a forgotten `--member` never changes everyone's money. */
-const addChangeCommand = (
-  group: CommandUnknownOpts,
-  name: string,
-  help: { summary: string; example: string },
-) =>
-  addCommand(group, name, { ...help, example: `payment ${name} --ref PAY-2026-Q1 ${help.example}` })
-    .addOption(memberOption())
-    .addOption(new Option('--all', 'every member of the distribution').conflicts('member'))
-    .requiredOption('--ref <ref>', "the payment's reference", checkedBy(referenceSchema))
-    .hook('preAction', (command) => {
-      const { member, all } = command.opts();
-      if (!member && !all) throw new Refusal('invalid', 'Give --member, or --all for a distribution.');
-    });
-
 export function addPaymentCommands(program: Command, office: OfficeClient) {
   const group = program.command('payment').description('Schedule payments and move them on.');
+  const addChangeCommand = (name: string, { summary, example }: { summary: string; example: string }) =>
+    addOneOrAllCommand(group, name, {
+      summary,
+      example: `payment ${name} --ref PAY-2026-Q1 ${example}`,
+    }).requiredOption('--ref <ref>', "the payment's reference", checkedBy(referenceSchema));
 
   withReadingOptions(
-    addChangeCommand(group, 'schedule', {
+    addChangeCommand('schedule', {
       summary: 'Schedule a payment of statements, or replace one that is still scheduled.',
       example:
         '--member writer@example.org --due 2026-06-15 --statement 2026-Q1 --adjust="-12.50:Withholding tax"',
@@ -56,7 +45,7 @@ export function addPaymentCommands(program: Command, office: OfficeClient) {
     });
 
   for (const { move, ...help } of MOVES) {
-    addChangeCommand(group, move, help)
+    addChangeCommand(move, help)
       .option('--on <date>', 'the day that it happened (default: today)', checkedBy(dateSchema))
       .option(
         '--reason <text>',

@@ -4,7 +4,7 @@ import { dateSchema, referenceSchema } from '@domain/calls/fields';
 import { listStatements, withdrawStatement } from '@domain/calls/office/statements';
 import { Refusal } from '@domain/refusal';
 import type { OfficeClient } from '../client';
-import { addCommand, checkedBy, memberOption } from '../command';
+import { addCommand, addOneOrAllCommand, checkedBy, memberOption } from '../command';
 import { counted, printResult } from '../output';
 import { withReadingOptions } from '../reading/options';
 import { saveStatement } from '../statements/export';
@@ -40,14 +40,12 @@ export function addStatementCommands(program: Command, office: OfficeClient) {
     printResult(options, result, readable);
   });
 
-  addCommand(group, 'withdraw', {
+  addOneOrAllCommand(group, 'withdraw', {
     summary: 'Take back a statement that is in no payment.',
     example: 'statement withdraw --member writer@example.org --ref 2026-Q1',
   })
-    .addOption(memberOption().conflicts('all'))
-    .option('--all', 'every member of the distribution')
     .addOption(refOption().makeOptionMandatory())
-    .action(async ({ member, all, ref, json }) => {
+    .action(async ({ member, ref, json }) => {
       if (member) {
         const gone = await office.send(withdrawStatement, { member, ref });
         return printResult(
@@ -56,7 +54,6 @@ export function addStatementCommands(program: Command, office: OfficeClient) {
           `Withdrawn: statement for ${gone.member}, ${figuresText([gone])}.`,
         );
       }
-      if (!all) throw new Refusal('invalid', 'Give --member, or --all for a distribution.');
       const { withdrawAll } = await import('../statements/publishing');
       const gone = await withdrawAll(office, await office.list(listStatements, { ref }));
       if (gone.length === 0) throw new Refusal('not_found', `No member has a statement ${ref}.`);
