@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 // Dates (`2026-03-31`), months (`2026-03`) and quarters (`2026-Q1`) are text, so no time zone can shift them.
 
 export const FIRST_YEAR = 1900;
@@ -21,7 +23,7 @@ export const monthOf = (date: string) => date.slice(0, 7);
 /** Months since January of the first year. */
 export const monthNumber = (date: string) => (yearOf(date) - FIRST_YEAR) * 12 + Number(date.slice(5, 7)) - 1;
 
-export const monthAt = (number: number) => monthOf(dateOf(new Date(Date.UTC(FIRST_YEAR, number))));
+export const monthAt = memoize((number: number) => monthOf(dateOf(new Date(Date.UTC(FIRST_YEAR, number)))));
 
 export const shiftMonth = (month: string, by: number) => monthAt(monthNumber(month) + by);
 

@@ -16,7 +16,7 @@ const app = initializeApp();
 const backend = createBackend({ db: getFirestore(app), auth: getAuth(app), now: () => new Date() });
 
 export const api = onRequest(
-  { memory: '1GiB', concurrency: 20, timeoutSeconds: 60, cors: true },
+  { memory: '2GiB', concurrency: 20, timeoutSeconds: 60, cors: true },
   createMemberApi(backend),
 );
 

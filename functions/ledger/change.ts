@@ -10,8 +10,7 @@ import { writeValues } from '../storage/values';
 import { bundleStatements } from './bundles';
 import { packsOf, readLedger, volumesHolding, type Ledger, type LedgerEntries } from './ledger';
 import { updateReferences } from './references';
-import { chooseSpellings } from './source';
-import { compileYearbooks, readSummaries } from './yearbooks';
+import { rollUp, spellingsIn } from './rollups';
 
 const ATTEMPTS = 25;
 const PAUSE_MS = 100;
@@ -38,15 +37,8 @@ async function nextEdition(
     sumExactly(inCurrency.map(({ magnitude }) => magnitude));
   }
   const bundles = await bundleStatements(backend, ownerId, statements, before.bundles);
-  const yearbooks = await compileYearbooks(
-    backend,
-    ownerId,
-    volumesHolding(statements, bundles),
-    before.yearbooks,
-  );
-  const summaries = await readSummaries(backend, yearbooks);
-  const spellings = chooseSpellings(summaries.flatMap(({ sourceKeys }) => sourceKeys));
-  return { ...before, ...entries, bundles, yearbooks, spellings };
+  const rollups = await rollUp(backend, ownerId, volumesHolding(statements, bundles), before.rollups);
+  return { ...before, ...entries, bundles, rollups, spellings: await spellingsIn(backend, rollups) };
 }
 
 /** Writes the new edition, then points the member at it, unless another change got there first. */

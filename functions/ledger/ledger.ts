@@ -3,9 +3,9 @@ import type { Backend } from '../backend';
 import type { Member } from '../members/member';
 import type { PaymentRecord } from '../payments/payment';
 import { readValue } from '../storage/values';
+import type { Rollup } from './rollups';
 import type { Spellings } from './source';
 import type { Volume } from './volume';
-import type { Yearbook } from './yearbooks';
 
 export interface StatementRecord {
   /** A digest of the member, the currency and the lines. */
@@ -31,11 +31,11 @@ export interface LedgerEntries {
 /** One immutable edition of a member's money: the entries, and what is derived from them for speed. */
 export interface Ledger extends LedgerEntries {
   bundles: Volume[];
-  yearbooks: Yearbook[];
+  rollups: Rollup[];
   spellings: Spellings;
 }
 
-const EMPTY_LEDGER: Ledger = { statements: [], payments: [], bundles: [], yearbooks: [], spellings: [] };
+const EMPTY_LEDGER: Ledger = { statements: [], payments: [], bundles: [], rollups: [], spellings: [] };
 
 export const readLedger = async (backend: Backend, { ledgerId }: Member) =>
   ledgerId ? readValue<Ledger>(backend, { packId: ledgerId, name: 'ledger' }) : EMPTY_LEDGER;
@@ -48,5 +48,5 @@ export function volumesHolding(statements: readonly StatementRecord[], bundles: 
   return [...whole, ...statements.filter(({ id }) => !bundled.has(id)).map(({ volume }) => volume)];
 }
 
-export const packsOf = ({ statements, bundles, yearbooks }: Ledger) =>
-  uniq([...statements.map(({ volume }) => volume), ...bundles, ...yearbooks].map(({ packId }) => packId));
+export const packsOf = ({ statements, bundles, rollups }: Ledger) =>
+  uniq([...statements.map(({ volume }) => volume), ...bundles, ...rollups].map(({ packId }) => packId));

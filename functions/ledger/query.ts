@@ -1,15 +1,15 @@
-import { chunk } from 'es-toolkit';
-import { yearPeriod } from '@domain/calendar';
-import { monthOfStamp, monthStamps, overlaps, periodStamps, type StampRange } from '@domain/playTime';
+import { chunk, compact } from 'es-toolkit';
+import { monthOfStamp, monthStamps, overlaps, type StampRange } from '@domain/playTime';
 import type { Medium } from '@domain/usage';
 import type { Backend } from '../backend';
-import { readValue } from '../storage/values';
+import type { ItemAddress } from '../storage/packs';
+import { readValue, readValues } from '../storage/values';
 import { emptyTally, foldLines, type Selection, type Tally } from './fold';
 import { volumesHolding, type Ledger, type StatementRecord } from './ledger';
 import type { Lines } from './lines';
-import { foldSummary, foldSummaryTotals, type Summary } from './summary';
+import { foldSummary, partTotals, spanStamps, yearSpanOf, type Summary } from './summary';
+import { addFigures } from './sums';
 import { findBlocks, summaryAddress } from './volume';
-import { readSummaries } from './yearbooks';
 
 /** Bounds what one request holds in memory. */
 const BLOCKS_AT_ONCE = 64;
@@ -46,16 +46,21 @@ export function reportedSpan({ statements, media }: Pick<LedgerQuery, 'statement
   return blocks.reduce((a, b) => ({ first: Math.min(a.first, b.first), last: Math.max(a.last, b.last) }));
 }
 
-/** A year's yearbook where the query has all of its statements, and otherwise their own summaries. */
-function summariesOf({ ledger, statements, media, range }: LedgerQuery) {
-  return ledger.yearbooks.flatMap((yearbook) => {
-    const { currency, medium, year } = yearbook;
-    if (!media.includes(medium) || !overlaps(periodStamps(yearPeriod(year)), range)) return [];
+/** A span's rollup where the query has all of its statements, and otherwise their own summaries. */
+function summariesOf({ ledger, statements, media, range }: LedgerQuery, { byYear = false } = {}) {
+  function isNeeded(span: string) {
+    const year = spanStamps(yearSpanOf(span));
+    const takesYear = byYear || (range.first <= year.first && year.last <= range.last);
+    return takesYear === (span === yearSpanOf(span)) && overlaps(spanStamps(span), range);
+  }
+  return ledger.rollups.flatMap((rollup) => {
+    const { currency, medium, span } = rollup;
+    if (!media.includes(medium) || !isNeeded(span)) return [];
     const contributes = (statement: StatementRecord) =>
-      statement.currency === currency && statement.volume.media[medium].years.includes(year);
+      statement.currency === currency && statement.volume.media[medium].spans.includes(span);
     const wanted = statements.filter(contributes);
-    if (wanted.length === ledger.statements.filter(contributes).length) return [yearbook];
-    return volumesHolding(wanted, ledger.bundles).map((volume) => summaryAddress(volume, medium, year));
+    if (wanted.length === ledger.statements.filter(contributes).length) return [rollup];
+    return volumesHolding(wanted, ledger.bundles).map((volume) => summaryAddress(volume, medium, span));
   });
 }
 
@@ -65,42 +70,48 @@ function splitAtMonths({ first, last }: StampRange) {
     first: monthStamps(monthOfStamp(first - 1) + 1).first,
     last: monthStamps(monthOfStamp(last + 1) - 1).last,
   };
-  if (whole.first > whole.last) return { whole: [], ends: [{ first, last }] };
+  if (whole.first > whole.last) return { whole: null, ends: [{ first, last }] };
   const ends = [
     { first, last: whole.first - 1 },
     { first: whole.last + 1, last },
   ];
-  return { whole: [whole], ends: ends.filter((end) => end.first <= end.last) };
+  return { whole, ends: ends.filter((end) => end.first <= end.last) };
 }
 
-type SummaryFold = (tally: Tally, summary: Summary, selection: Selection) => void;
+async function foldBlocks(backend: Backend, tally: Tally, query: LedgerQuery) {
+  const fold = async (block: ItemAddress) => foldLines(tally, await readValue<Lines>(backend, block), query);
+  for (const blocks of chunk(await blocksOf(backend, query), BLOCKS_AT_ONCE))
+    await Promise.all(blocks.map(fold));
+}
 
-/** Takes whole months from summaries where `foldMonths` can, and all else from blocks. */
-async function gather(backend: Backend, query: LedgerQuery, foldMonths: SummaryFold | null) {
+/** Gives the summaries of a query's whole months, and a tally of the rest from blocks. */
+async function gather(backend: Backend, query: LedgerQuery, use: { summaries: boolean; byYear?: boolean }) {
   const tally = emptyTally();
-  const { whole, ends } = foldMonths ? splitAtMonths(query.range) : { whole: [], ends: [query.range] };
-
-  const fromSummaries = async (part: LedgerQuery) => {
-    for (const summary of await readSummaries(backend, summariesOf(part))) foldMonths?.(tally, summary, part);
-  };
-  const fromBlocks = async (part: LedgerQuery) => {
-    for (const blocks of chunk(await blocksOf(backend, part), BLOCKS_AT_ONCE)) {
-      await Promise.all(
-        blocks.map(async (block) => foldLines(tally, await readValue<Lines>(backend, block), part)),
-      );
-    }
-  };
-  await Promise.all([
-    ...whole.map((range) => fromSummaries({ ...query, range })),
-    ...ends.map((range) => fromBlocks({ ...query, range })),
+  const { whole, ends } = use.summaries ? splitAtMonths(query.range) : { whole: null, ends: [query.range] };
+  const months = { ...query, range: whole ?? query.range };
+  const [summaries] = await Promise.all([
+    readValues<Summary>(backend, whole ? summariesOf(months, use) : []),
+    ...ends.map((range) => foldBlocks(backend, tally, { ...query, range })),
   ]);
-  return tally;
+  return { tally, summaries, months };
 }
 
 /** Adds a query up by month, song, source and hour. Its statements must be in one currency. */
-export const tallyUsages = (backend: Backend, query: LedgerQuery) =>
-  gather(backend, query, query.songs || query.hasSource ? null : foldSummary);
+export async function tallyUsages(backend: Backend, query: LedgerQuery) {
+  const { tally, summaries, months } = await gather(backend, query, {
+    summaries: !query.songs && !query.hasSource,
+  });
+  for (const summary of summaries) foldSummary(tally, summary, months);
+  return tally;
+}
 
-/** Adds a query up by month alone, which needs blocks less often. Its statements must be in one currency. */
-export const totalsByMonth = async (backend: Backend, query: LedgerQuery) =>
-  (await gather(backend, query, query.songs && query.hasSource ? null : foldSummaryTotals)).months;
+/** A query's total, which needs blocks less often than a tally. Its statements must be in one currency. */
+export async function totalOf(backend: Backend, query: LedgerQuery) {
+  const filters = compact([query.songs, query.hasSource]).length;
+  // A year's summary is far smaller than its quarters', and has each month's total too.
+  const { tally, summaries, months } = await gather(backend, query, {
+    summaries: filters < 2,
+    byYear: filters === 0,
+  });
+  return summaries.flatMap((summary) => partTotals(summary, months)).reduce(addFigures, tally.months.total());
+}

@@ -20,12 +20,23 @@ const keyOf = (kind: EntryKind, ref: string) => `${kind}:${ref}`;
 const keysOf = (entries: LedgerEntries) =>
   (['statements', 'payments'] as const).flatMap((kind) => entries[kind].map(({ ref }) => keyOf(kind, ref)));
 
+const referenceDocument = ({ db }: Backend, memberId: string, key: string) =>
+  db.collection('references').doc(digestOf(memberId, key));
+
+export async function missingReferences(backend: Backend, memberId: string, entries: LedgerEntries) {
+  const keys = keysOf(entries);
+  const found = await Promise.all(
+    keys.map((key) => backend.readDocument(referenceDocument(backend, memberId, key))),
+  );
+  return keys.filter((_, index) => !found[index]?.exists);
+}
+
 export function updateReferences(
-  { db }: Backend,
+  backend: Backend,
   writer: Writer,
   { memberId, before, after }: { memberId: string; before: LedgerEntries; after: LedgerEntries },
 ) {
-  const document = (key: string) => db.collection('references').doc(digestOf(memberId, key));
+  const document = (key: string) => referenceDocument(backend, memberId, key);
   const [had, has] = [keysOf(before), keysOf(after)];
   for (const key of difference(has, had)) writer.set(document(key), stored({ key, memberId }));
   for (const key of difference(had, has)) writer.delete(document(key));

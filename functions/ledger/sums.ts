@@ -21,6 +21,14 @@ export function addFigures(sum: Figures, { lines, count, micros }: Figures): Fig
   return sum;
 }
 
+export function sumRows({ key, lines, count, micros }: SumRows, hasKey: (key: number) => unknown): Figures {
+  const sum = noFigures();
+  key.forEach((own, row) => {
+    if (hasKey(own)) addFigures(sum, { lines: lines[row]!, count: count[row]!, micros: micros[row]! });
+  });
+  return sum;
+}
+
 /** Figures added up by a small whole-number key. The ledger's magnitude check keeps every cell exact. */
 export class Sums {
   private cells = new Float64Array(0);
@@ -37,14 +45,10 @@ export class Sums {
     this.cells[at + 2]! += micros;
   }
 
-  /** Adds each row under the key that `rekey` gives it, and leaves out those that it gives none. */
-  addRows(
-    { key, lines, count, micros }: SumRows,
-    rekey: (key: number) => number | undefined = (same) => same,
-  ) {
+  /** `recoded` gives the key to add each row under, where that is not its own. */
+  addRows({ key, lines, count, micros }: SumRows, recoded?: readonly number[]) {
     for (let row = 0; row < key.length; row++) {
-      const target = rekey(key[row]!);
-      if (target !== undefined) this.add(target, lines[row]!, count[row]!, micros[row]!);
+      this.add(recoded ? recoded[key[row]!]! : key[row]!, lines[row]!, count[row]!, micros[row]!);
     }
   }
 

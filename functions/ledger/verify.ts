@@ -2,13 +2,14 @@ import { isEqual, pick } from 'es-toolkit';
 import pMap from 'p-map';
 import type { Backend } from '../backend';
 import type { Member } from '../members/member';
-import { readValue } from '../storage/values';
+import { readValue, readValues } from '../storage/values';
 import { settleStatement } from './content';
 import { volumesHolding, type Ledger, type StatementRecord } from './ledger';
 import type { Lines } from './lines';
+import { missingReferences } from './references';
+import { planRollups, spellingsIn } from './rollups';
 import { mergeSummaries, type Summary } from './summary';
 import { layOutVolume, readVolumes, type Volume } from './volume';
-import { planYearbooks, readSummaries } from './yearbooks';
 
 async function volumeDifferences(backend: Backend, volume: Volume, lines: Lines) {
   const { items, media } = layOutVolume(lines);
@@ -50,14 +51,22 @@ export async function ledgerDifferences(backend: Backend, member: Member, ledger
       volumeDifferences(backend, bundle, await readVolumes(backend, volumesHolding(statements, []))),
     );
   }
-  for (const plan of planYearbooks(volumesHolding(ledger.statements, ledger.bundles))) {
-    await check(`The ${plan.medium} yearbook of ${plan.year} in ${plan.currency}`, async () => {
-      const yearbook = ledger.yearbooks.find(({ madeFrom }) => madeFrom === plan.madeFrom);
-      if (!yearbook) return ['is missing'];
-      const expected = mergeSummaries(await readSummaries(backend, plan.addresses));
-      const kept = mergeSummaries([await readValue<Summary>(backend, yearbook)]);
+  for (const plan of planRollups(volumesHolding(ledger.statements, ledger.bundles))) {
+    await check(`The ${plan.medium} rollup of ${plan.span} in ${plan.currency}`, async () => {
+      const rollup = ledger.rollups.find(({ madeFrom }) => madeFrom === plan.madeFrom);
+      if (!rollup) return ['is missing'];
+      const expected = mergeSummaries(await readValues<Summary>(backend, plan.addresses));
+      const kept = mergeSummaries([await readValue<Summary>(backend, rollup)]);
       return isEqual(kept, expected) ? [] : ["does not agree with the statements' summaries"];
     });
   }
+  await check('The ledger', async () => [
+    ...(await missingReferences(backend, member.id, ledger)).map(
+      (key) => `the index of references lacks ${key}`,
+    ),
+    ...(isEqual(await spellingsIn(backend, ledger.rollups), ledger.spellings)
+      ? []
+      : ['its spellings are wrong']),
+  ]);
   return differences;
 }

@@ -1,22 +1,23 @@
 import { groupBy, mapValues, range } from 'es-toolkit';
-import { monthAt, yearOf } from '@domain/calendar';
-import { monthOfStamp, overlaps, type StampRange } from '@domain/playTime';
+import { monthAt, quarterOf } from '@domain/calendar';
+import { monthOfStamp, monthStamps, overlaps, type StampRange } from '@domain/playTime';
 import { MEDIA, mediumOf, type Medium } from '@domain/usage';
 import type { Backend } from '../backend';
 import type { ItemAddress } from '../storage/packs';
-import { readValue, writeValues } from '../storage/values';
+import { readValue, readValues, writeValues } from '../storage/values';
 import { blocksHaving, indexSongs, indexSources, type SourceIndex } from './blockIndex';
 import { foldLines, type Selection } from './fold';
 import { joinLines, lineCount, pickLines, rowNumbers, sortLines, type Lines } from './lines';
 import { channelTypeOf } from './source';
-import { summarise } from './summary';
+import { mergeSummaries, spanStamps, summarise, yearSpanOf } from './summary';
 
 export const LINES_PER_BLOCK = 5000;
 
 /** What a volume has of one medium. */
 interface Directory {
   blocks: StampRange[];
-  years: number[];
+  /** The quarters and years that it has summaries of. */
+  spans: string[];
 }
 
 /** The lines of one or more statements in a pack: blocks in time order, their indexes and their summaries. */
@@ -29,10 +30,28 @@ export interface Volume {
 
 export type BlockAddress = ItemAddress & StampRange;
 
-const itemName = (medium: Medium, kind: 'block' | 'summary' | 'index', which: number | 'songs' | 'sources') =>
+const itemName = (medium: Medium, kind: 'block' | 'summary' | 'index', which: number | string) =>
   `${medium}-${kind}-${which}`;
 
-const spanOf = ({ stamp }: Lines): StampRange => ({ first: stamp[0]!, last: stamp.at(-1)! });
+const rangeOf = ({ stamp }: Lines): StampRange => ({ first: stamp[0]!, last: stamp.at(-1)! });
+
+function summariseBlocks(blocks: readonly Lines[], months: readonly number[]) {
+  const quarters = mapValues(
+    groupBy(months, (month) => quarterOf(monthAt(month))),
+    (own) =>
+      summarise(own.map(monthStamps), (tally, selection) => {
+        for (const block of blocks)
+          if (overlaps(rangeOf(block), selection.range)) foldLines(tally, block, selection);
+      }),
+  );
+  const years = mapValues(groupBy(Object.keys(quarters), yearSpanOf), (own, year) =>
+    mergeSummaries(
+      own.map((quarter) => quarters[quarter]!),
+      [spanStamps(year)],
+    ),
+  );
+  return { ...quarters, ...years };
+}
 
 function layOutMedium(lines: Lines, medium: Medium) {
   const isOfMedium = lines.sourceKeys.map((key) => mediumOf(channelTypeOf(key)) === medium);
@@ -41,23 +60,17 @@ function layOutMedium(lines: Lines, medium: Medium) {
     pickLines(lines, rows.subarray(start, start + LINES_PER_BLOCK)),
   );
   const months = [...new Set(rows.map((row) => monthOfStamp(lines.stamp[row]!)))];
-  const monthsByYear = groupBy(months, (month) => yearOf(monthAt(month)));
-  const years = Object.keys(monthsByYear).map(Number);
+  const summaries = summariseBlocks(blocks, months);
 
   const items: Record<string, unknown> = {};
-  blocks.forEach((block, number) => (items[itemName(medium, 'block', number)] = block));
-  for (const year of years) {
-    items[itemName(medium, 'summary', year)] = summarise(monthsByYear[year]!, (tally, selection) => {
-      for (const block of blocks)
-        if (overlaps(spanOf(block), selection.range)) foldLines(tally, block, selection);
-    });
-  }
+  for (const [number, block] of blocks.entries()) items[itemName(medium, 'block', number)] = block;
+  for (const [span, summary] of Object.entries(summaries)) items[itemName(medium, 'summary', span)] = summary;
   // Reading a lone block costs no more than reading an index of it.
   if (blocks.length > 1) {
     items[itemName(medium, 'index', 'songs')] = indexSongs(blocks);
     items[itemName(medium, 'index', 'sources')] = indexSources(blocks);
   }
-  return { items, directory: { blocks: blocks.map(spanOf), years } };
+  return { items, directory: { blocks: blocks.map(rangeOf), spans: Object.keys(summaries) } };
 }
 
 /** Works out a volume's items from lines that are in time order. */
@@ -75,9 +88,9 @@ export async function writeVolume(backend: Backend, ownerId: string, currency: s
   return { packId, currency, statementIds: lines.statementIds, media } satisfies Volume;
 }
 
-export const summaryAddress = ({ packId }: Volume, medium: Medium, year: number): ItemAddress => ({
+export const summaryAddress = ({ packId }: Volume, medium: Medium, span: string): ItemAddress => ({
   packId,
-  name: itemName(medium, 'summary', year),
+  name: itemName(medium, 'summary', span),
 });
 
 const blockAddresses = ({ packId, media }: Volume, medium: Medium): BlockAddress[] =>
@@ -107,7 +120,7 @@ export async function findBlocks(backend: Backend, volume: Volume, medium: Mediu
 /** Every line of these volumes, in time order. */
 export async function readVolumes(backend: Backend, volumes: readonly Volume[]): Promise<Lines> {
   const addresses = volumes.flatMap((volume) => MEDIA.flatMap((medium) => blockAddresses(volume, medium)));
-  const lines = joinLines(await Promise.all(addresses.map((address) => readValue<Lines>(backend, address))));
+  const lines = joinLines(await readValues<Lines>(backend, addresses));
   const { stamp, statement, ordinal } = lines;
   return sortLines(
     lines,

@@ -1,28 +1,29 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Tag } from '@domain/tags';
 import type { Backend } from '../backend';
+import type { MemberContext } from '../http/callers';
 import { memberDocument, readMember, toMember, type Member } from '../members/member';
 import { recordOf } from '../storage/documents';
 import { keepPacks, releasePacks } from '../storage/packs';
 import { readValue, writeValues } from '../storage/values';
-import { commonTags } from './filter';
+import { commonTags, facetIndexOf } from './facets';
 import { rowCollection, type RepertoireRow } from './row';
 import { searchIndexOf } from './search';
 
 // A snapshot is all of a member's rows in one pack. The rows are the truth; it can always be rebuilt.
 
-/** The little that most reports need of a repertoire, by song number. */
-export interface SongLabels {
-  songIds: string[];
-  titles: string[];
-  commonTags: Tag[];
+const INDEX_BYTES_PER_ROW = 2000;
+
+/** What is derived from the rows, so that a call reads only the little that it needs. */
+function indexesOf(rows: RepertoireRow[]) {
+  const facets = facetIndexOf(rows);
+  const [songIds, titles] = [rows.map(({ songId }) => songId), rows.map(({ title }) => title)];
+  return { facets, search: searchIndexOf(rows), labels: { songIds, titles, commonTags: commonTags(facets) } };
 }
 
-const labelsOf = (rows: RepertoireRow[]): SongLabels => ({
-  songIds: rows.map(({ songId }) => songId),
-  titles: rows.map(({ title }) => title),
-  commonTags: commonTags(rows),
-});
+type Indexes = ReturnType<typeof indexesOf>;
+
+/** Ids and titles by song number. */
+export type SongLabels = Indexes['labels'];
 
 async function rowsChangedAfter(backend: Backend, memberId: string, revision: number) {
   const { docs } = await rowCollection(backend, memberId).where('revision', '>', revision).get();
@@ -41,19 +42,16 @@ export async function readRepertoire(backend: Backend, { id, repertoire }: Membe
   return rows;
 }
 
-/** Reads what a snapshot derives from the rows, or works it out where the snapshot is behind them. */
-const derivedReader =
-  <Value>(name: string, derive: (rows: RepertoireRow[]) => Value) =>
-  async (backend: Backend, member: Member): Promise<Value> => {
-    const { snapshot, revision } = member.repertoire;
-    return snapshot?.revision === revision
-      ? readValue(backend, { ...snapshot, name })
-      : derive(await readRepertoire(backend, member));
-  };
-
-export const readSongLabels = derivedReader('labels', labelsOf);
-
-export const readSearchIndex = derivedReader('search', searchIndexOf);
+/** Reads an index from the snapshot, or works it out where the snapshot is behind the rows. */
+export async function readIndex<Name extends keyof Indexes>(context: MemberContext, name: Name) {
+  const { snapshot, revision } = context.member.repertoire;
+  if (snapshot?.revision === revision) return readValue<Indexes[Name]>(context, { ...snapshot, name });
+  const indexes = await context.remember(`indexes/${context.member.id}/${revision}`, async () => {
+    const rows = await readRepertoire(context, context.member);
+    return { value: indexesOf(rows), bytes: rows.length * INDEX_BYTES_PER_ROW };
+  });
+  return indexes[name];
+}
 
 export async function refreshSnapshot(backend: Backend, memberId: string) {
   const member = await readMember(backend, memberId);
@@ -62,11 +60,7 @@ export async function refreshSnapshot(backend: Backend, memberId: string) {
 
   const rows = await readRepertoire(backend, member);
   const label = { ownerId: memberId, purpose: 'repertoire' };
-  const packId = await writeValues(backend, label, {
-    rows,
-    labels: labelsOf(rows),
-    search: searchIndexOf(rows),
-  });
+  const packId = await writeValues(backend, label, { rows, ...indexesOf(rows) });
   await backend.db.runTransaction(async (transaction) => {
     const reference = memberDocument(backend, memberId);
     const { snapshot } = toMember(await transaction.get(reference)).repertoire;
@@ -85,5 +79,11 @@ export async function repertoireDifferences(backend: Backend, member: Member): P
       (row) => row.revision <= member.repertoire.revision && !isDeepStrictEqual(row, served[row.number]),
     )
     .map((row) => `Song ${row.songId}: the repertoire's snapshot differs from its row.`);
-  return rows.length < served.length ? ['The repertoire has lost rows.', ...differences] : differences;
+  if (rows.length < served.length) differences.push('The repertoire has lost rows.');
+  for (const [name, expected] of Object.entries(indexesOf(served))) {
+    const index = await readIndex({ ...backend, member }, name as keyof Indexes);
+    if (!isDeepStrictEqual(index, expected))
+      differences.push(`The repertoire's ${name} index does not agree with its rows.`);
+  }
+  return differences;
 }

@@ -1,10 +1,10 @@
-import { range, sumBy } from 'es-toolkit';
-import { monthAt, quarterOf, quarterPeriod, shiftQuarter } from '@domain/calendar';
+import { range } from 'es-toolkit';
+import { quarterOf, shiftQuarter } from '@domain/calendar';
 import type { OnlineReport, ReportFilter } from '@domain/calls/reports';
-import { periodStamps } from '@domain/playTime';
 import { today, type Backend } from '../backend';
 import type { MemberContext } from '../http/callers';
-import { totalsByMonth, type LedgerQuery } from '../ledger/query';
+import { totalOf, type LedgerQuery } from '../ledger/query';
+import { spanStamps } from '../ledger/summary';
 import type { Figures } from '../ledger/sums';
 import type { Scale } from './ranking';
 import { openReport } from './report';
@@ -13,17 +13,15 @@ import type { Standing } from './standings';
 const TREND_QUARTERS = 8;
 
 /** Follows the report's songs and currency, but always ends with the current quarter. */
-async function quarterlyTrend(backend: Backend, query: LedgerQuery, scale: Scale) {
-  const current = quarterOf(today(backend));
-  const oldest = shiftQuarter(current, 1 - TREND_QUARTERS);
-  const period = { from: quarterPeriod(oldest).from, to: quarterPeriod(current).to };
-  const months = (await totalsByMonth(backend, { ...query, range: periodStamps(period) })).entries();
-
-  return range(TREND_QUARTERS).map((index) => {
-    const quarter = shiftQuarter(oldest, index);
-    const own = months.filter(({ key }) => quarterOf(monthAt(key)) === quarter);
-    return { quarter, amountCents: scale.cents({ micros: sumBy(own, ({ micros }) => micros) }) };
+function quarterlyTrend(backend: Backend, query: LedgerQuery, scale: Scale) {
+  const trend = range(1 - TREND_QUARTERS, 1).map(async (offset) => {
+    const quarter = shiftQuarter(quarterOf(today(backend)), offset);
+    return {
+      quarter,
+      amountCents: scale.cents(await totalOf(backend, { ...query, range: spanStamps(quarter) })),
+    };
   });
+  return Promise.all(trend);
 }
 
 export async function onlineReport(context: MemberContext, filter: ReportFilter): Promise<OnlineReport> {

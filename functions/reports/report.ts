@@ -4,8 +4,8 @@ import { periodStamps, toPlayedAt } from '@domain/playTime';
 import type { Medium } from '@domain/usage';
 import { today } from '../backend';
 import type { MemberContext } from '../http/callers';
-import { inCurrency, reportedSpan, tallyUsages } from '../ledger/query';
-import { readSongLabels } from '../repertoire/snapshot';
+import { currenciesOf, inCurrency, reportedSpan, tallyUsages, type LedgerQuery } from '../ledger/query';
+import { readIndex } from '../repertoire/snapshot';
 import { toLedgerQuery } from '../usages/filter';
 import { moversBetween, yearEarlier } from './comparison';
 import { chooseCurrency } from './currency';
@@ -23,21 +23,24 @@ function choosePeriod({ from, to }: Partial<Period>, latest: string): Period {
 export async function openReport(context: MemberContext, medium: Medium, filter: ReportFilter) {
   const [anyTime, labels] = await Promise.all([
     toLedgerQuery(context, { medium, tag: filter.tag, party: filter.party }),
-    readSongLabels(context, context.member),
+    readIndex(context, 'labels'),
   ]);
   const span = reportedSpan(anyTime);
   const reported = span && { from: toPlayedAt(span.first), to: toPlayedAt(span.last) };
   const period = choosePeriod(filter, reported?.to ?? today(context));
   const anyCurrency = { ...anyTime, range: periodStamps(period) };
-  const { currency, currencies } = await chooseCurrency(context, anyCurrency, filter.currency);
+  const earlier = yearEarlier(anyCurrency, period, today(context));
+  const choosing = chooseCurrency(context, anyCurrency, filter.currency);
+  async function tallyBoth() {
+    // Most members have one currency, and need not wait a round trip to learn which.
+    const [only, another] = currenciesOf(anyCurrency);
+    const chosen = filter.currency ?? (only && !another ? only : (await choosing).currency);
+    const tallyOf = (query: LedgerQuery) => tallyUsages(context, inCurrency(query, chosen));
+    return Promise.all([tallyOf(anyCurrency), tallyOf(earlier.query)]);
+  }
+  const [{ currency, currencies }, [tally, earlierTally]] = await Promise.all([choosing, tallyBoth()]);
 
   const query = inCurrency(anyCurrency, currency);
-  const earlier = yearEarlier(query, period, today(context));
-  const [tally, earlierTally] = await Promise.all([
-    tallyUsages(context, query),
-    tallyUsages(context, earlier.query),
-  ]);
-
   const scale = scaleFor(medium, currency);
   const standings = standingsOf(tally, labels, query.ledger.spellings);
   const earlierStandings = standingsOf(earlierTally, labels, query.ledger.spellings);

@@ -3,7 +3,7 @@ import type { listRanking, Ranked, Ranking } from '@domain/calls/reports';
 import type { MemberContext } from '../http/callers';
 import { pageFrom } from '../http/cursor';
 import { inCurrency, tallyUsages, type LedgerQuery } from '../ledger/query';
-import { readSongLabels } from '../repertoire/snapshot';
+import { readIndex } from '../repertoire/snapshot';
 import { toLedgerQuery } from '../usages/filter';
 import { chooseCurrency } from './currency';
 import { ranked, scaleFor } from './ranking';
@@ -13,7 +13,7 @@ import { standingsOf, type Standing } from './standings';
 export async function openRankings(context: MemberContext, query: LedgerQuery, currency: string | null) {
   const [tally, labels] = await Promise.all([
     tallyUsages(context, inCurrency(query, currency)),
-    readSongLabels(context, context.member),
+    readIndex(context, 'labels'),
   ]);
   const standings = standingsOf(tally, labels, query.ledger.spellings);
   const scale = scaleFor(query.media.length === 1 ? query.media[0] : undefined, currency);

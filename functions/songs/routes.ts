@@ -14,9 +14,7 @@ import { fileOfficeRoutes } from '../files/routes';
 import type { MemberContext, OfficeContext } from '../http/callers';
 import { remembered } from '../http/remembered';
 import { route } from '../http/route';
-import { partiesInUse, tagsInUse } from '../repertoire/filter';
-import { songList } from '../repertoire/list';
-import { readRepertoire } from '../repertoire/snapshot';
+import { facetList, songList } from '../repertoire/list';
 import { changeTags, tagMany } from '../repertoire/tagging';
 import { importCatalogue } from './catalogue';
 import { songDetail } from './detail';
@@ -25,14 +23,9 @@ import { workIdentities } from './identities';
 import { removeImported } from './remove';
 import { existingSong, readSong } from './song';
 
-async function facets(context: MemberContext) {
-  const rows = await readRepertoire(context, context.member);
-  return { tags: tagsInUse(rows), parties: partiesInUse(rows) };
-}
-
 export const songRoutes = [
-  route(listSongs, songList),
-  remembered(route(listFacets, facets)),
+  remembered(route(listSongs, songList)),
+  remembered(route(listFacets, facetList)),
   route(getSong, songDetail),
   route(tagSongs, tagMany),
   route(setSongTags, async (context: MemberContext, { id, tags }) => {

@@ -8,20 +8,16 @@ import type { MemberContext } from '../http/callers';
 import { readLedger } from '../ledger/ledger';
 import type { LedgerQuery } from '../ledger/query';
 import { sourceReader } from '../ledger/source';
-import { songMatcher } from '../repertoire/filter';
-import { readRepertoire, readSongLabels } from '../repertoire/snapshot';
+import { filterSongs } from '../repertoire/list';
+import { readIndex } from '../repertoire/snapshot';
 
 const SOURCE_FIELDS = ['channelType', 'country', 'channel', 'show', 'dsp'] as const;
 
-async function selectSongs(context: MemberContext, { songId, tag = [], party = [] }: Partial<UsageFilter>) {
-  const matches = songMatcher({ tag, party });
-  const tagged =
-    tag.length + party.length > 0
-      ? Uint8Array.from(await readRepertoire(context, context.member), (row) => Number(matches(row)))
-      : undefined;
+async function selectSongs(context: MemberContext, { songId, ...filter }: Partial<UsageFilter>) {
+  const tagged = await filterSongs(context, filter);
   if (songId === undefined) return tagged;
 
-  const { songIds } = await readSongLabels(context, context.member);
+  const { songIds } = await readIndex(context, 'labels');
   const number = songIds.indexOf(songId);
   if (number < 0) throw notFound('song');
   return new Uint8Array(songIds.length).fill(tagged?.[number] ?? 1, number, number + 1);

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { memoize, pick } from 'es-toolkit';
 import { z } from 'zod';
 import type { Received } from '@domain/calls/call';
 import type { listUsages, Usage } from '@domain/calls/usages';
@@ -12,7 +12,7 @@ import { volumesHolding } from '../ledger/ledger';
 import { newestLines, type FoundLine } from '../ledger/newestLines';
 import type { LedgerQuery } from '../ledger/query';
 import { sourceReader } from '../ledger/source';
-import { readSongLabels } from '../repertoire/snapshot';
+import { readIndex } from '../repertoire/snapshot';
 import { digestOf } from '../storage/digest';
 import { toLedgerQuery } from './filter';
 import { usageTotals } from './totals';
@@ -43,7 +43,7 @@ export async function pageOfLines(
 
 /** Reads all that a line says but its song. */
 export function lineReader({ ledger }: LedgerQuery) {
-  const readSource = sourceReader(ledger.spellings);
+  const readSource = memoize(sourceReader(ledger.spellings));
   return ({ lines, row, stamp, currency }: FoundLine) => {
     const source = readSource(lines.sourceKeys[lines.source[row]!]!);
     const statementId = lines.statementIds[lines.statement[row]!]!;
@@ -69,7 +69,7 @@ export async function pageOfUsages(
 ) {
   const [{ found, nextCursor }, { songIds, titles }] = await Promise.all([
     pageOfLines(context, query, cursor, size),
-    readSongLabels(context, context.member),
+    readIndex(context, 'labels'),
   ]);
   const readLine = lineReader(query);
   const items = found.map((line): Usage => {

@@ -1,7 +1,7 @@
 import { groupBy, pick, range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { dateOf, monthPeriod, overlapOf, quarterPeriod } from '../../domain/calendar';
+import { dateOf, monthPeriod, overlapOf, quarterPeriod, yearOf, yearPeriod } from '../../domain/calendar';
 import { withdrawStatement } from '../../domain/calls/office/statements';
 import { verifyMember } from '../../domain/calls/office/upkeep';
 import { centsOf, queryOf, selectLines, sumOf, totalsOf } from '../support/plainLedger';
@@ -41,6 +41,7 @@ const anyLine = fc.record({
 });
 const anyFilter = fc.record({
   period: fc.oneof(
+    anyDay.map((day) => yearPeriod(yearOf(day))),
     fc.tuple(anyDay, anyDay).map((days) => ({ from: days.toSorted()[0], to: days.toSorted()[1] })),
     fc.tuple(anyDay, fc.constantFrom(1, 3, 12)).map(([day, months]) => monthPeriod(day.slice(0, 7), months)),
   ),

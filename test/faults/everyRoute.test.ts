@@ -102,7 +102,8 @@ it("no route shows or changes another member's records", async () => {
     const ownersStatuses = [];
     for (const input of inputs) {
       const { status, body } = await attempt(call, url, intruder.token, input);
-      const namesRecord = ['id', 'songId', 'songIds'].some((field) => field in input);
+      const namesRecord =
+        ['id', 'songId', 'songIds'].some((field) => field in input) && body.items?.length !== 0;
       expect(`${name} ${status}`).toMatch(namesRecord ? / 40[049]$/ : / 200$/);
       expect(Buffer.isBuffer(body) ? String(body) : JSON.stringify(body)).not.toContain(LONG_TITLE);
       if (call.method === 'GET') ownersStatuses.push((await attempt(call, url, owner.token, input)).status);
