@@ -1,14 +1,12 @@
 import type { Persistence } from 'firebase/auth';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import { z } from 'zod';
 import type { FileAnswer } from '@domain/calls/call';
 import type { Biometrics } from './biometrics';
 
-export interface SavedFile {
-  uri: string;
-  fileName: string;
-  contentType: string;
-}
+export const savedFileSchema = z.object({ uri: z.string(), fileName: z.string(), contentType: z.string() });
+export type SavedFile = z.infer<typeof savedFileSchema>;
 
 export interface Files {
   /** Keeps a download where only this app can read it, and where no backup goes. */

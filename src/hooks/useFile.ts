@@ -1,7 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { savedFileSchema } from '@/device/parts';
 import type { FailureCode } from '@/services/failure';
 import { device } from '@/services/handedIn';
+import { fetchAndSave, savedAnswer } from '@/services/savedAnswers';
 import { download } from '@/services/server';
 import { toRequest, type FileCall, type Sent } from '@domain/calls/call';
 import { useLoaded } from './useLoaded';
@@ -10,12 +13,21 @@ import { useSubmit } from './useSubmit';
 const fetchFile = async <C extends FileCall>(call: C, input: Sent<C>) =>
   device().files.save(await download(call, input));
 
-/** A file for showing. It is fetched once for each visit, and again where `edition` changes. */
-export function useFile<C extends FileCall>(call: C, input: Sent<C>, edition = '') {
-  const queryKey = ['file', toRequest(call, input).path, edition];
-  return useLoaded(
-    useQuery({ queryKey, queryFn: () => fetchFile(call, input), staleTime: 'static', gcTime: 0 }),
+/** A file for showing. It is fetched for each visit; offline, the last visit's copy takes its place. */
+export function useFile<C extends FileCall>(call: C, input: Sent<C>) {
+  const { path, body } = toRequest(call, input);
+  // A path alone does not tell which file a body asked for.
+  const last = useMemo(() => (body ? undefined : savedAnswer(path, savedFileSchema)), [path, body]);
+  const loaded = useLoaded(
+    useQuery({
+      queryKey: ['file', path],
+      queryFn: () => fetchAndSave(path, () => fetchFile(call, input)),
+      staleTime: 'static',
+      gcTime: 0,
+    }),
   );
+  if (loaded.data || loaded.failure !== 'offline' || !last) return loaded;
+  return { ...loaded, data: last.answer, outdatedSince: last.fetchedAt };
 }
 
 /** Fetches a file and opens the share sheet on it. */

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
 import { formatsFor } from '@domain/formats';
-import type { Locale } from '@domain/locales';
+import { useLocale } from './useLocale';
 
-export const useFormats = () => formatsFor(useTranslation().i18n.language as Locale);
+export const useFormats = () => formatsFor(useLocale());

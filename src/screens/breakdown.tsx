@@ -4,13 +4,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Words } from '@/components/basics/Words';
 import { PillButton } from '@/components/controls/PillButton';
 import { EmptyNotice } from '@/components/page/EmptyNotice';
-import { usePalette } from '@/hooks/usePalette';
+import { InPalette, useChosenPalette } from '@/hooks/usePalette';
 import { queryClient } from '@/services/queries';
 import { dropSavedAnswers } from '@/services/savedAnswers';
 
 /** Takes the place of the whole app after a render error, so it relies on none of its providers. */
 export function BreakdownScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
+  const palette = useChosenPalette();
 
   function handleRestart() {
     // A saved answer may be the cause, and would break the screen again before a new one could come.
@@ -19,18 +20,20 @@ export function BreakdownScreen({ retry }: ErrorBoundaryProps) {
     void retry();
   }
   return (
-    <ScrollView
-      role="main"
-      style={{ backgroundColor: usePalette().page }}
-      contentContainerStyle={styles.content}
-    >
-      <Words role="heading" aria-level={1} variant="title" style={styles.name}>
-        Songtally
-      </Words>
-      <EmptyNotice icon="warning" title={t('breakdown')} text={t('breakdownHint')}>
-        <PillButton label={t('toDashboard')} onPress={handleRestart} />
-      </EmptyNotice>
-    </ScrollView>
+    <InPalette value={palette}>
+      <ScrollView
+        role="main"
+        style={{ backgroundColor: palette.page }}
+        contentContainerStyle={styles.content}
+      >
+        <Words role="heading" aria-level={1} variant="title" style={styles.name}>
+          Songtally
+        </Words>
+        <EmptyNotice icon="warning" title={t('breakdown')} text={t('breakdownHint')}>
+          <PillButton label={t('toDashboard')} onPress={handleRestart} />
+        </EmptyNotice>
+      </ScrollView>
+    </InPalette>
   );
 }
 

@@ -1,16 +1,15 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { PdfPage } from '@/components/page/PdfPage';
 import { useFile } from '@/hooks/useFile';
+import { useLocale } from '@/hooks/useLocale';
 import { useDraftStore } from '@/store/draftStore';
 import { toEntry } from '@/utils/draftEntry';
 import type { SongDraft } from '@/utils/songDraft';
 import { previewDeclaration } from '@domain/calls/registration';
 import { DOCUMENT_TITLES } from '@domain/consent';
-import type { Locale } from '@domain/locales';
 
 function Declaration({ draft }: { draft: SongDraft }) {
-  const locale = useTranslation().i18n.language as Locale;
+  const locale = useLocale();
   const file = useFile(previewDeclaration, toEntry(draft, locale));
   return <PdfPage title={DOCUMENT_TITLES.declaration[locale]} file={file} />;
 }

@@ -7,11 +7,11 @@ import { ListPage } from '@/components/page/ListPage';
 import { DocumentBadge } from '@/components/registration/DocumentBadge';
 import { RowCard } from '@/components/rows/Row';
 import { useFormats } from '@/hooks/useFormats';
+import { useLocale } from '@/hooks/useLocale';
 import { usePages } from '@/hooks/usePages';
 import { localDate } from '@/utils/localDate';
 import { listDocuments, type SongDocument } from '@domain/calls/documents';
 import { DOCUMENT_TITLES } from '@domain/consent';
-import type { Locale } from '@domain/locales';
 
 const DocumentRow = memo(function DocumentRow({
   id,
@@ -22,8 +22,8 @@ const DocumentRow = memo(function DocumentRow({
   issuedAt,
   signedAt,
 }: SongDocument) {
-  const locale = useTranslation().i18n.language as Locale;
-  const date = useFormats().date(localDate(new Date(signedAt ?? issuedAt)));
+  const locale = useLocale();
+  const date = useFormats().date(localDate(signedAt ?? issuedAt));
   return (
     <RowCard
       role="link"

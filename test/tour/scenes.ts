@@ -8,7 +8,7 @@ const sheets = ({ songId }) => ({
   'reports dates': [null, (on) => on.choose('chooseDates')],
   'reports tags': ['/reports', (on) => on.press('tagsAndWriters')],
   'usages filtered': [`/usages?songId=${songId}&channelType=stream`],
-  'usages songs': [null, (on) => on.press('filterSong')],
+  'usages songs': [null, (on) => on.press('song')],
   'usages countries': ['/usages', (on) => on.press('country')],
   'repertoire selecting': ['/repertoire', (on) => on.press('selectSongs')],
   'repertoire no match': ['/repertoire', (on) => on.type('searchRepertoire', 'qqq')],

@@ -9,6 +9,7 @@ import { layoutFaults } from './layoutFaults';
 import { memberScenes, NEWCOMER_SCENES, screenScenes } from './scenes';
 import { walk } from './walk';
 
+const PDF_MS = 2000;
 const SMALL = { width: 320, height: 640 };
 const WIDE = { width: 1024, height: 768 };
 
@@ -45,6 +46,8 @@ async function sampleWriter() {
 /** Saves the screen as it is, and where it scrolls, also at its full length. */
 async function capture(page, folder, name) {
   const path = `.local/screenshots/${folder}/${name.match(/\w+/g).join('-')}`;
+  // Chromium's PDF viewer does not tell when it has drawn.
+  if (await page.locator('iframe').count()) await page.waitForTimeout(PDF_MS);
   await page.screenshot({ path: `${path}.png` });
   const size = page.viewportSize();
   const hidden = await page

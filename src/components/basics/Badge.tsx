@@ -1,3 +1,5 @@
+import type { ParseKeys } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PILL_RADIUS, type Tone } from '@/constants/look';
 import { useWellColour } from '@/hooks/useWellColour';
@@ -16,6 +18,11 @@ export function Badge({ label, icon, tone }: { label: string; icon: IconName; to
       </View>
     </View>
   );
+}
+
+export function StateBadge({ labelKey, ...look }: { labelKey: ParseKeys; icon: IconName; tone: Tone }) {
+  const { t } = useTranslation();
+  return <Badge {...look} label={t(labelKey)} />;
 }
 
 const styles = StyleSheet.create({

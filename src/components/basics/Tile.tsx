@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { BRAND } from '@/constants/brand';
-import { FONTS, type Tone } from '@/constants/look';
-import { usePalette } from '@/hooks/usePalette';
+import { FONTS, PALETTES, type Tone } from '@/constants/look';
+import { InPalette, usePalette } from '@/hooks/usePalette';
 import { songTint } from '@/utils/colour';
+import { contentTypeOf } from '@domain/attachments';
 import { UNKNOWN_COUNTRY } from '@domain/countries';
 import { Icon, type IconName } from './Icon';
 
@@ -27,6 +28,21 @@ export function IconTile({ icon, tone }: { icon: IconName; tone?: Tone }) {
       <Icon name={icon} size={22} tone={tone} />
     </Tile>
   );
+}
+
+/** A channel, show or service, told from its neighbours by a tint from its name. */
+export function OutletTile({ name, icon }: { name: string; icon: IconName }) {
+  return (
+    <Tile colour={songTint(name)}>
+      <InPalette value={PALETTES.brand}>
+        <Icon name={icon} size={22} />
+      </InPalette>
+    </Tile>
+  );
+}
+
+export function FileTile({ fileName }: { fileName: string }) {
+  return <IconTile icon={contentTypeOf(fileName).startsWith('audio/') ? 'musical-notes' : 'document-text'} />;
 }
 
 export function FlagTile({ country }: { country: string }) {

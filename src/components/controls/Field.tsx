@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
 
@@ -10,8 +10,12 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={16} tone="loss" />
       <Words variant="small" tone="loss" style={styles.message}>
         {message}

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: HEIGHT,
     maxWidth: '100%',
-    paddingHorizontal: 20,
+    paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: PILL_RADIUS,
   },

@@ -67,7 +67,7 @@ export function WellSwitch<Value extends string>({
 
 const styles = StyleSheet.create({
   well: { flexDirection: 'row', borderRadius: WELL_RADIUS },
-  option: { flex: 1, padding: INSET },
-  face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: WELL_RADIUS - 2 },
+  option: { flex: 1, flexDirection: 'row', padding: INSET },
+  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: WELL_RADIUS - 2 },
   label: { textAlign: 'center' },
 });

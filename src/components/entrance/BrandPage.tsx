@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BRAND } from '@/constants/brand';
 import { GAP, MARGIN, PALETTES } from '@/constants/look';
-import { IsOnBrand } from '@/hooks/usePalette';
+import { InPalette } from '@/hooks/usePalette';
 import { BrandMark } from '../basics/BrandMark';
 import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
@@ -24,7 +24,7 @@ export function BrandPage({ subtitle, children }: { subtitle: string; children: 
   return (
     <LinearGradient role="main" colors={[PALETTES.brand.page, BRAND.deep]} style={styles.fill}>
       <StatusBar style="light" />
-      <IsOnBrand value>
+      <InPalette value={PALETTES.brand}>
         <SafeAreaView style={styles.fill}>
           <KeyboardAwareScrollView
             bottomOffset={KEYBOARD_CLEARANCE}
@@ -55,7 +55,7 @@ export function BrandPage({ subtitle, children }: { subtitle: string; children: 
             </LocaleChoice>
           </KeyboardAwareScrollView>
         </SafeAreaView>
-      </IsOnBrand>
+      </InPalette>
     </LinearGradient>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { GAP, MARGIN, type Tone } from '@/constants/look';
+import { GAP, MARGIN } from '@/constants/look';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useIsWide } from '@/hooks/useIsWide';
 import { Card } from '../basics/Card';
@@ -15,15 +15,14 @@ const STAGGER_MS = 80;
 /** A tile takes a whole row before its figure would shrink below this. */
 const LEAST_FONT_SIZE = 18;
 
-export interface Figure {
+interface Figure {
   icon: IconName;
   label: string;
   value: string;
-  tone?: Tone;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
-function FigureTile({ icon, label, value, tone, onPress, order }: Figure & { order: number }) {
+function FigureTile({ icon, label, value, onPress, order }: Figure & { order: number }) {
   const progress = useEntrance(RISE_MS, order * STAGGER_MS);
   const rising = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -33,27 +32,20 @@ function FigureTile({ icon, label, value, tone, onPress, order }: Figure & { ord
     flexBasis: useIsWide() ? '20%' : '40%',
     minWidth: figureWidth(value) * LEAST_FONT_SIZE + 2 * MARGIN,
   } as const;
-  const card = (
-    <Card style={styles.card}>
-      <View style={styles.icons}>
-        <Icon name={icon} />
-        {onPress && <Icon name="chevron-forward" size={14} tone="muted" />}
-      </View>
-      <BigFigure text={value} tone={tone} />
-      <Words variant="caption" tone="muted">
-        {label}
-      </Words>
-    </Card>
-  );
   return (
-    <Animated.View accessible={!onPress} style={[styles.tile, size, rising]}>
-      {onPress ? (
-        <Tappable onPress={onPress} style={styles.tile}>
-          {card}
-        </Tappable>
-      ) : (
-        card
-      )}
+    <Animated.View style={[styles.tile, size, rising]}>
+      <Tappable onPress={onPress} style={styles.tile}>
+        <Card style={styles.card}>
+          <View style={styles.icons}>
+            <Icon name={icon} />
+            <Icon name="chevron-forward" size={14} tone="muted" />
+          </View>
+          <BigFigure text={value} />
+          <Words variant="caption" tone="muted">
+            {label}
+          </Words>
+        </Card>
+      </Tappable>
     </Animated.View>
   );
 }

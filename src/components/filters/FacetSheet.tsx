@@ -7,6 +7,7 @@ import type { Answer } from '@domain/calls/call';
 import { listFacets } from '@domain/calls/facets';
 import { foldText } from '@domain/text';
 import { IconTile } from '../basics/Tile';
+import { ButtonPair } from '../controls/ButtonPair';
 import { PillButton } from '../controls/PillButton';
 import { SearchField } from '../controls/SearchField';
 import { WellSwitch } from '../controls/WellSwitch';
@@ -47,7 +48,7 @@ function FacetList({ all, facets, onChange }: FacetChoice & { all: Answer<typeof
             role="checkbox"
             leading={<IconTile icon={FACET_KINDS[facet.kind].icon} />}
             title={facet.value}
-            subtitle={`${t(FACET_KINDS[facet.kind].labelKey)} · ${t('facetSongs', { count: songs })}`}
+            subtitle={`${t(FACET_KINDS[facet.kind].labelKey)} · ${t('songCount', { count: songs })}`}
             isOn={chosenKeys.includes(facetKey(facet))}
             onPress={() => onChange(toggleFacet(facets, facet))}
           />
@@ -69,22 +70,18 @@ export function FacetSheet({
       <WhenLoaded loaded={loaded} skeleton="rows">
         {(all) => <FacetList all={all} {...choice} />}
       </WhenLoaded>
-      <View style={styles.buttons}>
-        {choice.facets.length > 0 && (
-          <PillButton
-            kind="quiet"
-            label={t('clearFacets')}
-            onPress={() => choice.onChange([])}
-            style={styles.button}
-          />
-        )}
-        <PillButton label={t('done')} onPress={onClose} style={styles.button} />
+      <View style={styles.foot}>
+        <ButtonPair>
+          {choice.facets.length > 0 && (
+            <PillButton kind="quiet" label={t('clearFacets')} onPress={() => choice.onChange([])} />
+          )}
+          <PillButton label={t('done')} onPress={onClose} />
+        </ButtonPair>
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 'auto' },
-  button: { flexGrow: 1 },
+  foot: { marginTop: 'auto' },
 });

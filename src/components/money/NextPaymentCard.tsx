@@ -6,12 +6,12 @@ import { useFormats } from '@/hooks/useFormats';
 import { usePalette } from '@/hooks/usePalette';
 import { localDate } from '@/utils/localDate';
 import type { Payment } from '@domain/calls/payments';
-import { Badge } from '../basics/Badge';
+import { StateBadge } from '../basics/Badge';
 import { Card } from '../basics/Card';
 import { Words } from '../basics/Words';
 import { Tappable } from '../controls/Tappable';
 import { BigFigure } from '../figures/BigFigure';
-import { usePaymentState } from './usePaymentState';
+import { PAYMENT_STATE_LOOKS } from './paymentStates';
 
 const AMOUNT_SIZE = 38;
 
@@ -19,7 +19,7 @@ export function NextPaymentCard({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const backgroundColor = usePalette().accent;
-  const state = usePaymentState(payment);
+
   const days = differenceInCalendarDays(parseISO(payment.dueDate), parseISO(localDate()));
   return (
     <Tappable onPress={() => router.push(`/payment/${payment.id}`)}>
@@ -28,7 +28,7 @@ export function NextPaymentCard({ payment }: { payment: Payment }) {
           <Words variant="overline" tone="onAccent">
             {t('nextPayment')}
           </Words>
-          <Badge {...state} />
+          <StateBadge {...PAYMENT_STATE_LOOKS[payment.state]} />
         </View>
         <BigFigure
           text={formats.money(payment.amountCents, payment.currency)}

@@ -69,6 +69,7 @@ export function ListPage<Item>({ keyOf, renderRow, lead, empty, ...page }: ListP
           onEndReachedThreshold={1.5}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           refreshControl={refreshControl}
           contentContainerStyle={{ paddingBottom, paddingHorizontal: MARGIN - ROW_GAP / 2 }}
         />

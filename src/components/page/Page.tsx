@@ -8,6 +8,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import type { Loaded } from '@/hooks/useLoaded';
 import { usePalette } from '@/hooks/usePalette';
 import { translucent } from '@/utils/colour';
+import { PageFooter } from './PageFooter';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { StatusCapsule } from './StatusCapsule';
 
@@ -53,7 +54,11 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
           {controls && <View style={styles.controls}>{controls}</View>}
         </View>
         <View style={styles.fill}>{children}</View>
-        {footer && <View style={[measure, styles.footer]}>{footer}</View>}
+        {footer && (
+          <PageFooter isTab={header.isTab} style={measure}>
+            {footer}
+          </PageFooter>
+        )}
       </SafeAreaView>
     </View>
   );
@@ -62,5 +67,4 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: { gap: GAP, paddingBottom: GAP },
-  footer: { gap: 8, paddingVertical: GAP },
 });

@@ -13,19 +13,20 @@ export interface PageHeaderProps {
   title: string;
   /** A tab has a large title and no way back. */
   isTab?: boolean;
-  /** What Back does, where that is not leaving the screen. */
-  onBack?: () => void;
+
   actions?: ReactNode;
 }
 
 /** A screen that was opened by a link has nothing behind it. */
 export const leaveScreen = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function PageHeader({ title, isTab, onBack = leaveScreen, actions }: PageHeaderProps) {
+export function PageHeader({ title, isTab, actions }: PageHeaderProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      {!isTab && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} style={styles.back} />}
+      {!isTab && (
+        <IconButton icon="chevron-back" label={t('back')} onPress={leaveScreen} style={styles.back} />
+      )}
       <Words
         role="heading"
         aria-level={1}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_RADIUS, MARGIN } from '@/constants/look';
 import type { SavedFile } from '@/device/parts';
 import type { Loaded } from '@/hooks/useLoaded';
@@ -18,18 +19,19 @@ export function PdfPage({
   const { t } = useTranslation();
   const { PdfView, files } = device();
   const measure = useMeasure(true);
+  const { bottom } = useSafeAreaInsets();
   const sharing = useSubmit(files.share, { isReadOnly: true });
   const [unreadable, setUnreadable] = useState<SavedFile>();
   const { data } = file;
   const shown: Loaded<SavedFile> =
-    data && data === unreadable ? { ...file, data: undefined, failure: 'internal' } : file;
+    data && data === unreadable ? { ...file, data: undefined, failure: file.failure ?? 'internal' } : file;
 
   const share = data && (
     <IconButton icon="share-outline" label={t('share')} onPress={() => sharing.submit(data)} />
   );
   return (
-    <Page {...page} isSingleColumn actions={share}>
-      <View style={[measure, styles.frame, !page.footer && styles.clear]}>
+    <Page loaded={file} {...page} isSingleColumn actions={share}>
+      <View style={[measure, styles.frame, !page.footer && { paddingBottom: MARGIN + bottom }]}>
         <WhenLoaded loaded={shown} skeleton="document">
           {(saved) => (
             <View style={styles.paper}>
@@ -44,6 +46,6 @@ export function PdfPage({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  clear: { paddingBottom: MARGIN },
+
   paper: { flex: 1, borderRadius: CARD_RADIUS, overflow: 'hidden' },
 });

@@ -6,8 +6,8 @@ import { Page, useMeasure, type PageProps } from './Page';
 import { useScrolling } from './useScrolling';
 import { WhenLoaded, type WhenLoadedProps } from './WhenLoaded';
 
-/** Room between the keyboard and the field in use, for its error. */
-const KEYBOARD_CLEARANCE = 56;
+/** Room between the keyboard and the field in use, for its error and the page's footer. */
+const KEYBOARD_CLEARANCE = 132;
 
 /** A page of cards. It scrolls the field in use clear of the keyboard. */
 export function ScrollPage({ children, ...page }: PageProps) {

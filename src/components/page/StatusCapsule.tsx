@@ -17,9 +17,9 @@ export function StatusCapsule({ outdatedSince }: { outdatedSince: number | null 
   const isOnline = useIsOnline();
   if (isOnline && outdatedSince === null) return null;
 
-  const fetched = outdatedSince === null ? null : new Date(outdatedSince);
   const age =
-    fetched && t('lastUpdated', { date: formats.date(localDate(fetched)), time: localTime(fetched) });
+    outdatedSince !== null &&
+    t('lastUpdated', { date: formats.date(localDate(outdatedSince)), time: localTime(outdatedSince) });
   return (
     <View role="status" aria-live="polite" style={[styles.capsule, { backgroundColor }]}>
       <Icon name={isOnline ? 'time' : 'cloud-offline'} size={15} tone="waiting" />

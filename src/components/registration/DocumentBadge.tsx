@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { SongDocument } from '@domain/calls/documents';
-import { Badge } from '../basics/Badge';
+import { StateBadge } from '../basics/Badge';
 
 const STATES = {
   awaiting_user: { labelKey: 'documentWaiting', icon: 'create', tone: 'waiting' },
@@ -10,7 +9,5 @@ const STATES = {
 } as const;
 
 export function DocumentBadge({ state }: Pick<SongDocument, 'state'>) {
-  const { t } = useTranslation();
-  const { labelKey, ...look } = STATES[state];
-  return <Badge label={t(labelKey)} {...look} />;
+  return <StateBadge {...STATES[state]} />;
 }

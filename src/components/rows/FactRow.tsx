@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
-import { MARGIN, type Tone } from '@/constants/look';
+import { MARGIN } from '@/constants/look';
 import { Words } from '../basics/Words';
 
 interface FactRowProps {
   label: string;
   value: string;
-  tone?: Tone;
+
   /** For a total. */
   isStrong?: boolean;
 }
 
 /** A label and its value. A value too long to stand beside the label goes below it. */
-export function FactRow({ label, value, tone, isStrong }: FactRowProps) {
+export function FactRow({ label, value, isStrong }: FactRowProps) {
   const variant = isStrong ? 'strong' : 'body';
   return (
     <View accessible style={styles.row}>
       <Words variant={variant} tone={isStrong ? 'text' : 'muted'} style={styles.label}>
         {label}
       </Words>
-      <Words variant={variant} tone={tone} tabular selectable style={styles.value}>
+      <Words variant={variant} tabular selectable style={styles.value}>
         {value}
       </Words>
     </View>

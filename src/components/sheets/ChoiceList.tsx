@@ -5,12 +5,15 @@ import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { Row, type RowProps } from '../rows/Row';
 
-/** One of several options: a radio button, or with `role="checkbox"` one that others can join. */
-export function ChoiceRow({ isOn, role = 'radio', ...row }: RowProps & { isOn: boolean }) {
-  const mark = (
+export function ChoiceMark({ isOn }: { isOn: boolean }) {
+  return (
     <Icon name={isOn ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={isOn ? 'accent' : 'muted'} />
   );
-  return <Row {...row} role={role} aria-checked={isOn} trailing={mark} />;
+}
+
+/** One of several options: a radio button, or with `role="checkbox"` one that others can join. */
+export function ChoiceRow({ isOn, role = 'radio', ...row }: RowProps & { isOn: boolean }) {
+  return <Row {...row} role={role} aria-checked={isOn} trailing={<ChoiceMark isOn={isOn} />} />;
 }
 
 interface ChoiceListProps<Item> {

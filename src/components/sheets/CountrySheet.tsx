@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@/hooks/useFormats';
 import { COUNTRY_CODES } from '@domain/countries';
@@ -20,7 +20,10 @@ function Countries({ value, likely = [], onChoose }: CountryChoice) {
   const { country: nameOf } = useFormats();
   const [search, setSearch] = useState('');
   const wanted = foldText(search);
-  const byName = [...COUNTRY_CODES].sort((a, b) => compareNames(nameOf(a), nameOf(b)));
+  const byName = useMemo(
+    () => [...COUNTRY_CODES].sort((a, b) => compareNames(nameOf(a), nameOf(b))),
+    [nameOf],
+  );
   const matches = [...new Set([...likely, ...byName])].filter(
     (code) => foldText(nameOf(code)).includes(wanted) || foldText(code) === wanted,
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Period } from '@domain/calendar';
 import { DateField } from '../controls/DateField';
@@ -30,10 +30,10 @@ function DatesForm({ period, onChoose }: DatesChoice) {
   );
 }
 
-type DatesSheetProps = DatesChoice & Pick<SheetProps, 'isOpen' | 'onClose'> & { children?: ReactNode };
+type DatesSheetProps = DatesChoice & Pick<SheetProps, 'isOpen' | 'onClose'>;
 
 /** Asks for a period as two dates. */
-export function DatesSheet({ isOpen, onClose, period, onChoose, children }: DatesSheetProps) {
+export function DatesSheet({ isOpen, onClose, period, onChoose }: DatesSheetProps) {
   const { t } = useTranslation();
   function handleChoose(chosen: Period) {
     onChoose(chosen);
@@ -42,7 +42,6 @@ export function DatesSheet({ isOpen, onClose, period, onChoose, children }: Date
   return (
     <Sheet title={t('chooseDates')} isOpen={isOpen} onClose={onClose}>
       <DatesForm period={period} onChoose={handleChoose} />
-      {children}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLocale } from '@/hooks/useLocale';
 import { chooseLocale } from '@/store/account';
 import { LOCALES, type Locale } from '@domain/locales';
 import { Divided } from '../basics/Divided';
@@ -22,9 +23,9 @@ interface LocaleChoiceProps {
 }
 
 export function LocaleChoice({ children }: LocaleChoiceProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const current = i18n.language as Locale;
+  const current = useLocale();
   const label = t('appLanguage');
 
   function handleChoice(locale: Locale) {

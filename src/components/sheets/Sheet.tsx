@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,8 @@ import { IsInSheet } from '../controls/TextWell';
 
 const TALL = ['88%'];
 const RADIUS = 20;
+/** Without these, Android gives the sheet every drag, and a row of chips in it can't be scrolled. */
+const UP_OR_DOWN = { activeOffsetY: [-8, 8], failOffsetX: [-8, 8] } satisfies Partial<BottomSheetProps>;
 
 export interface SheetProps {
   title: string;
@@ -31,6 +34,15 @@ export interface SheetProps {
 
 // The library's own backdrop and background announce themselves in English, and as sliders.
 const UNANNOUNCED = { accessible: false, accessibilityRole: null, accessibilityLabel: null } as const;
+
+/** VoiceOver skips only what lies beside a modal view, so this outermost one must be it. */
+function Layer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.layer]}>
+      {children}
+    </View>
+  );
+}
 
 function Backdrop(backdrop: BottomSheetBackdropProps) {
   return (
@@ -52,7 +64,10 @@ function Grip() {
   return <View style={[styles.grip, { backgroundColor: usePalette().muted }]} />;
 }
 
-/** A bottom sheet. Its content is mounted only while it shows. */
+/**
+ * A bottom sheet. Its content is mounted only while it shows, and gets new props a moment late: a field whose
+ * `value` comes from outside the sheet would drop letters and lose its caret.
+ */
 export function Sheet({ title, isOpen, onClose, isTall = false, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -98,11 +113,13 @@ export function Sheet({ title, isOpen, onClose, isTall = false, children }: Shee
     <BottomSheetModal
       ref={modal}
       {...UNANNOUNCED}
+      {...UP_OR_DOWN}
       stackBehavior="push"
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL : undefined}
       topInset={insets.top + MARGIN}
       keyboardBlurBehavior="restore"
+      containerComponent={Layer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Grip}
@@ -119,6 +136,7 @@ export function Sheet({ title, isOpen, onClose, isTall = false, children }: Shee
 }
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   grip: { alignSelf: 'center', width: 36, height: 4, marginVertical: 8, borderRadius: 2, opacity: 0.5 },
   content: { gap: GAP, paddingHorizontal: MARGIN },

@@ -5,12 +5,13 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { usePalette } from '@/hooks/usePalette';
+import { InPalette, useChosenPalette } from '@/hooks/usePalette';
 import { queryClient } from '@/services/queries';
 import { Toasts } from './Toasts';
 
 export function Providers({ children }: { children: ReactNode }) {
-  const { scheme, page, accent } = usePalette();
+  const palette = useChosenPalette();
+  const { scheme, page, accent } = palette;
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   // The navigator paints these between screens.
   const theme = { ...base, colors: { ...base.colors, background: page, card: page, primary: accent } };
@@ -20,8 +21,10 @@ export function Providers({ children }: { children: ReactNode }) {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={theme}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            <Toasts />
+            <InPalette value={palette}>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <Toasts />
+            </InPalette>
           </ThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>

@@ -1,13 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MEASURE } from '@/constants/look';
+import { MEASURE, TAB_BAR_ROOM } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { Tappable } from '../controls/Tappable';
-
-const HEIGHT = 56;
 
 export const TABS = [
   { name: 'index', icon: 'home', labelKey: 'dashboard' },
@@ -60,6 +58,6 @@ const styles = StyleSheet.create({
     maxWidth: MEASURE.single,
     paddingHorizontal: 4,
   },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, minHeight: HEIGHT },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, minHeight: TAB_BAR_ROOM },
   label: { fontSize: 10.5, lineHeight: 14 },
 });

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '@/hooks/useFormats';
@@ -8,7 +7,7 @@ import { Card } from '../basics/Card';
 import { Icon } from '../basics/Icon';
 import { Words } from '../basics/Words';
 import { ProportionBar } from '../figures/ProportionBar';
-import { ROLE_KEYS } from './words';
+import { partyNote, ROLE_KEYS } from './words';
 
 const ROLE_ICONS = { author: 'pencil', composer: 'musical-notes', publisher: 'business' } as const;
 
@@ -18,7 +17,7 @@ type Link = Omit<SongShare, 'partyId'>;
 function PartyShare({ name, ipiNumber, isMember, percent }: Link) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const standing = compact([ipiNumber && `IPI ${ipiNumber}`, !isMember && t('nonMember')]).join(' · ');
+  const standing = partyNote(t, { ipiNumber, isMember });
   return (
     <View accessible style={styles.share}>
       <View style={styles.line}>

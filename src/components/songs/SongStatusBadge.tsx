@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { SongStatus } from '@domain/songStatus';
-import { Badge } from '../basics/Badge';
+import { StateBadge } from '../basics/Badge';
 
 export const SONG_STATUS_LOOKS = {
   draft: { icon: 'create', tone: 'muted', labelKey: 'songDraft' },
@@ -11,7 +10,5 @@ export const SONG_STATUS_LOOKS = {
 } as const;
 
 export function SongStatusBadge({ status }: { status: SongStatus }) {
-  const { t } = useTranslation();
-  const { labelKey, ...look } = SONG_STATUS_LOOKS[status];
-  return <Badge {...look} label={t(labelKey)} />;
+  return <StateBadge {...SONG_STATUS_LOOKS[status]} />;
 }

@@ -32,7 +32,7 @@ function TagListField({ form, kind, ...words }: TagListFieldProps) {
   const added = tagsOfKind(form.added, kind);
   const handleAdd = () => form.add({ kind, value: input.value });
   const after = input.value.trim() ? (
-    <TextButton label={t('addTag')} onPress={handleAdd} />
+    <TextButton label={t('add')} onPress={handleAdd} />
   ) : (
     <Words variant="caption" tone="muted" tabular>
       {added.length}/{TAGS_PER_SONG[kind]}

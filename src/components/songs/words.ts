@@ -1,6 +1,7 @@
+import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { FIRST_YEAR } from '@domain/calendar';
-import { REGISTRATION_CERTIFICATE, type Certification } from '@domain/calls/songs';
+import { REGISTRATION_CERTIFICATE, type Certification, type SongShare } from '@domain/calls/songs';
 import { tagsOfKind, type Tag, type TagProblem } from '@domain/tags';
 
 export const ROLE_KEYS = {
@@ -8,6 +9,10 @@ export const ROLE_KEYS = {
   composer: { one: 'roleComposer', group: 'roleComposers' },
   publisher: { one: 'rolePublisher', group: 'rolePublishers' },
 } as const;
+
+/** What tells a party from a namesake. */
+export const partyNote = (t: TFunction, { ipiNumber, isMember }: Pick<SongShare, 'ipiNumber' | 'isMember'>) =>
+  compact([ipiNumber && `IPI ${ipiNumber}`, !isMember && t('nonMember')]).join(' · ');
 
 export function tagProblemText(t: TFunction, { code, kind, limit }: TagProblem) {
   if (code === 'badYear') return t('tagBadYear', { first: FIRST_YEAR, limit });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/basics/Badge';
+import { StateBadge } from '@/components/basics/Badge';
 import { Callout } from '@/components/basics/Callout';
 import { Card } from '@/components/basics/Card';
 import { SongTile } from '@/components/basics/Tile';
@@ -23,8 +23,8 @@ export const ClaimCard = memo(function ClaimCard({ claim }: { claim: Claim }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { songId, songTitle, channel, country, playedAt, answer, answeredAt } = claim;
-  const { labelKey, ...look } = STATUS_LOOKS[claim.status];
-  const dayOf = (moment: string) => formats.date(localDate(new Date(moment)));
+
+  const dayOf = (moment: string) => formats.date(localDate(moment));
   return (
     <Card style={styles.card}>
       <Row
@@ -39,7 +39,7 @@ export const ClaimCard = memo(function ClaimCard({ claim }: { claim: Claim }) {
         </Words>
       </Row>
       <View style={styles.standing}>
-        <Badge {...look} label={t(labelKey)} />
+        <StateBadge {...STATUS_LOOKS[claim.status]} />
         <Words variant="caption" tone="muted">
           {t('claimSentOn', { date: dayOf(claim.createdAt) })}
         </Words>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonPair } from '@/components/controls/ButtonPair';
 import { PillButton } from '@/components/controls/PillButton';
-import { ButtonPair } from '@/components/registration/ButtonPair';
 import { useIsOnline } from '@/hooks/useLoaded';
 import { send } from '@/services/server';
 import { announce } from '@/store/noticeStore';

@@ -9,10 +9,10 @@ import { useAnswer } from '@/hooks/useAnswer';
 import { useFile } from '@/hooks/useFile';
 import { useFormats } from '@/hooks/useFormats';
 import type { Loaded } from '@/hooks/useLoaded';
+import { useLocale } from '@/hooks/useLocale';
 import { localDate } from '@/utils/localDate';
 import { getDocument, getDocumentFile, type SongDocument } from '@domain/calls/documents';
 import { DOCUMENT_TITLES } from '@domain/consent';
-import type { Locale } from '@domain/locales';
 import { SignOrDecline } from './SignOrDecline';
 
 /** Where the document stands. It leads to the song, which a void document no longer gives access to. */
@@ -20,8 +20,8 @@ function Standing({ state, songId, songTitle, submittedBy, typedName, signedAt }
   const { t } = useTranslation();
   const formats = useFormats();
   const progress = signedAt
-    ? t('documentSignedAs', { name: typedName, date: formats.date(localDate(new Date(signedAt))) })
-    : t('documentSubmittedBy', { name: submittedBy });
+    ? t('documentSignedAs', { name: typedName, date: formats.date(localDate(signedAt)) })
+    : t('eventSubmitted', { name: submittedBy });
   const isVoid = state === 'void';
   return (
     <RowCard
@@ -37,7 +37,7 @@ function Standing({ state, songId, songTitle, submittedBy, typedName, signedAt }
 }
 
 function OpenDocument({ document, loaded }: { document: SongDocument; loaded: Loaded<unknown> }) {
-  const locale = useTranslation().i18n.language as Locale;
+  const locale = useLocale();
   const { id, kind, state } = document;
   const file = useFile(getDocumentFile, { id, edition: state === 'complete' ? 'current' : 'signed' });
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ButtonPair } from '@/components/controls/ButtonPair';
 import { PillButton } from '@/components/controls/PillButton';
 import { useShareFile } from '@/hooks/useFile';
 import type { Period } from '@domain/calendar';
@@ -10,27 +10,20 @@ export function IncomeExports({ period }: { period: Period }) {
   const pdf = useShareFile(exportIncome);
   const csv = useShareFile(exportIncome);
   return (
-    <View style={styles.buttons}>
-      <PillButton
-        icon="share-outline"
-        label={t('incomeSharePdf')}
-        isBusy={pdf.isPending}
-        onPress={() => pdf.submit({ ...period, format: 'pdf' })}
-        style={styles.button}
-      />
+    <ButtonPair>
       <PillButton
         kind="quiet"
         icon="grid-outline"
         label={t('incomeShareCsv')}
         isBusy={csv.isPending}
         onPress={() => csv.submit({ ...period, format: 'csv' })}
-        style={styles.button}
       />
-    </View>
+      <PillButton
+        icon="share-outline"
+        label={t('incomeSharePdf')}
+        isBusy={pdf.isPending}
+        onPress={() => pdf.submit({ ...period, format: 'pdf' })}
+      />
+    </ButtonPair>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1 },
-});

@@ -1,7 +1,7 @@
 import { isEqual, range } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipCloud } from '@/components/controls/Chip';
+import { Chip, ChipRow } from '@/components/controls/Chip';
 import { DatesSheet } from '@/components/sheets/DatesSheet';
 import { useFormats } from '@/hooks/useFormats';
 import { localDate } from '@/utils/localDate';
@@ -18,7 +18,7 @@ export function TaxYearChips({ period, onChoose }: { period: Period; onChoose: (
   const chosenYear = years.find((year) => isEqual(yearPeriod(year), period));
   return (
     <>
-      <ChipCloud>
+      <ChipRow>
         {years.map((year) => (
           <Chip
             key={year}
@@ -35,7 +35,7 @@ export function TaxYearChips({ period, onChoose }: { period: Period; onChoose: (
           isOn={!chosenYear}
           onPress={() => setChoosing(true)}
         />
-      </ChipCloud>
+      </ChipRow>
       <DatesSheet
         isOpen={isChoosing}
         onClose={() => setChoosing(false)}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/basics/Card';
 import { ChoiceButton } from '@/components/controls/ChoiceButton';
@@ -7,15 +6,11 @@ import { DateField } from '@/components/controls/DateField';
 import { Field } from '@/components/controls/Field';
 import { TextField } from '@/components/controls/TextField';
 import { CountrySheet } from '@/components/sheets/CountrySheet';
+import { useEntry } from '@/hooks/useEntry';
 import { useFormats } from '@/hooks/useFormats';
 import { localDate } from '@/utils/localDate';
 import { LIMITS } from '@domain/limits';
 import type { PlayControl } from './playForm';
-
-function useEntry(control: PlayControl, name: 'channel' | 'country' | 'date' | 'time', rule: string) {
-  const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.invalid ? rule : undefined };
-}
 
 export function PlayFields({ control }: { control: PlayControl }) {
   const { t } = useTranslation();
@@ -27,14 +22,7 @@ export function PlayFields({ control }: { control: PlayControl }) {
   const time = useEntry(control, 'time', t('claimTimeRule'));
   return (
     <Card>
-      <TextField
-        label={t('claimChannel')}
-        value={channel.value}
-        error={channel.error}
-        onChangeText={channel.onChange}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <TextField label={t('claimChannel')} {...channel} autoCapitalize="words" autoCorrect={false} />
       <Field label={t('country')} error={country.error}>
         <ChoiceButton
           label={t('country')}
@@ -43,20 +31,24 @@ export function PlayFields({ control }: { control: PlayControl }) {
           onPress={() => setChoosing(true)}
         />
       </Field>
-      <DateField {...date} label={t('claimDate')} max={localDate()} />
+      <DateField
+        value={date.value}
+        error={date.error}
+        onChange={date.onChangeText}
+        label={t('claimDate')}
+        max={localDate()}
+      />
       <TextField
         label={t('claimTime')}
         hint={t('claimTimeHint')}
         placeholder="21:14"
-        value={time.value}
-        error={time.error}
-        onChangeText={time.onChange}
+        {...time}
         keyboardType="numbers-and-punctuation"
       />
       <CountrySheet
         value={country.value}
         isOpen={isChoosing}
-        onChoose={country.onChange}
+        onChoose={country.onChangeText}
         onClose={() => setChoosing(false)}
       />
     </Card>

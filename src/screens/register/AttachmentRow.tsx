@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '@/components/basics/Tile';
+import { FileTile } from '@/components/basics/Tile';
 import { ProportionBar } from '@/components/figures/ProportionBar';
 import { Row } from '@/components/rows/Row';
 import { useFormats } from '@/hooks/useFormats';
 import { uploadProgress } from '@/store/draftUpload';
 import type { DraftAttachment } from '@/utils/songDraft';
-import { contentTypeOf } from '@domain/attachments';
 
 export function AttachmentRow({
   attachment,
@@ -18,10 +17,10 @@ export function AttachmentRow({
   const { t } = useTranslation();
   const formats = useFormats();
   const progress = uploadProgress(attachment);
-  const isAudio = contentTypeOf(attachment.fileName).startsWith('audio/');
+
   return (
     <Row
-      leading={<IconTile icon={isAudio ? 'musical-note' : 'document-text'} />}
+      leading={<FileTile fileName={attachment.fileName} />}
       title={attachment.fileName}
       subtitle={
         progress < 1

@@ -6,7 +6,7 @@ import { Field } from '@/components/controls/Field';
 import { SearchField } from '@/components/controls/SearchField';
 import { ChoiceList, ChoiceRow } from '@/components/sheets/ChoiceList';
 import { Sheet } from '@/components/sheets/Sheet';
-import type { Locale } from '@domain/locales';
+import { useLocale } from '@/hooks/useLocale';
 import { SONG_LANGUAGES, songLanguageName } from '@domain/songLanguages';
 import { foldText, tidyText } from '@domain/text';
 
@@ -40,9 +40,10 @@ function Languages({
 }
 
 export function LanguageField({ value, onChange }: LanguageFieldProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const [isOpen, setOpen] = useState(false);
-  const nameOf = (language: string) => songLanguageName(language, i18n.language as Locale);
+  const nameOf = (language: string) => songLanguageName(language, locale);
   const label = t('songLanguage');
 
   function handleChoose(language: string) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/basics/Callout';
+import { ButtonPair } from '@/components/controls/ButtonPair';
 import { PillButton } from '@/components/controls/PillButton';
 import { TextField } from '@/components/controls/TextField';
-import { ButtonPair } from '@/components/registration/ButtonPair';
 import { useAnswer } from '@/hooks/useAnswer';
 import { hasParty, toDraftParty } from '@/utils/draftShares';
 import type { DraftParty, DraftShare } from '@/utils/songDraft';
@@ -38,7 +38,7 @@ export function NonMemberForm({ searched, group, onChoose, onCancel }: NonMember
   const repeatError = hasParty(group, party) ? t('partyRepeated') : undefined;
   const nameError = nameSchema.safeParse(party.name).success
     ? repeatError
-    : t('partyNameRule', { most: LIMITS.nameLength });
+    : t('nameRule', { most: LIMITS.nameLength });
   const ipiError = ipi.trim() && !ipiNumber ? t('partyIpiRule') : undefined;
 
   function handleAdd() {
@@ -66,7 +66,7 @@ export function NonMemberForm({ searched, group, onChoose, onCancel }: NonMember
       <Callout text={member ? t('partyIpiIsMember', { name: member.name }) : t('nonMemberHint')} />
       <ButtonPair>
         <PillButton kind="quiet" label={t('cancel')} onPress={onCancel} />
-        <PillButton label={t('addParty')} onPress={handleAdd} />
+        <PillButton label={t('add')} onPress={handleAdd} />
       </ButtonPair>
     </>
   );

@@ -10,14 +10,14 @@ import { WhenLoaded } from '@/components/page/WhenLoaded';
 import { Row } from '@/components/rows/Row';
 import { ChoiceList } from '@/components/sheets/ChoiceList';
 import { Sheet, type SheetProps } from '@/components/sheets/Sheet';
-import { ROLE_KEYS } from '@/components/songs/words';
+import { partyNote, ROLE_KEYS } from '@/components/songs/words';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSessionStore } from '@/store/sessionStore';
 import { hasParty, toDraftParty } from '@/utils/draftShares';
 import type { DraftParty } from '@/utils/songDraft';
 import type { Account } from '@domain/calls/account';
 import { listParties, type Party } from '@domain/calls/parties';
-import { partyNote } from './form';
+
 import { NonMemberForm, type PartyChoice } from './NonMemberForm';
 
 const asParty = ({ partyId, partyName, role, ipiNumber }: Account): Party => ({
@@ -33,7 +33,7 @@ function PartyOption({ party, group, onChoose }: PartyChoice & { party: Party })
   const { t } = useTranslation();
   const chosen = toDraftParty(party);
   const isAdded = hasParty(group, chosen);
-  const notes = [t(isAdded ? 'partyAdded' : ROLE_KEYS[party.type].one), partyNote(t, chosen)];
+  const notes = [t(isAdded ? 'partyAdded' : ROLE_KEYS[party.type].one), partyNote(t, party)];
   return (
     <Row
       leading={<IconTile icon={party.type === 'publisher' ? 'business' : 'person'} />}

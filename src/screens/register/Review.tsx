@@ -4,10 +4,10 @@ import { Divided } from '@/components/basics/Divided';
 import { TextButton } from '@/components/controls/TextButton';
 import { FactRow } from '@/components/rows/FactRow';
 import { OwnershipChain } from '@/components/songs/OwnershipChain';
+import { useLocale } from '@/hooks/useLocale';
 import { toClaim } from '@/utils/draftShares';
 import { readDuration, writeDuration } from '@domain/duration';
 import { readIsrc } from '@domain/identifiers';
-import type { Locale } from '@domain/locales';
 import { toPercent } from '@domain/shares';
 import { songLanguageName } from '@domain/songLanguages';
 import { tidyText } from '@domain/text';
@@ -16,12 +16,13 @@ import type { DraftForm } from './form';
 
 /** The draft as the server will read it. */
 export function Review({ form: { draft, change } }: { form: DraftForm }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const facts: [label: string, value: string][] = [
     [t('songTitle'), draft.title],
     [t('altTitle'), draft.altTitle],
     [t('duration'), writeDuration(readDuration(draft.duration) ?? 0)],
-    [t('songLanguage'), songLanguageName(draft.language, i18n.language as Locale)],
+    [t('songLanguage'), songLanguageName(draft.language, locale)],
     [t('facetGenre'), draft.genre],
     [t('facetAlbum'), draft.album],
     [t('facetYear'), draft.releaseYear],

@@ -4,10 +4,11 @@ import { Words } from '@/components/basics/Words';
 import { IconButton } from '@/components/controls/IconButton';
 import { TextWell } from '@/components/controls/TextWell';
 import { Row } from '@/components/rows/Row';
+import { partyNote } from '@/components/songs/words';
 import { toClaim, withoutShare } from '@/utils/draftShares';
 import type { DraftShare } from '@/utils/songDraft';
 import { isShareInRange } from '@domain/shares';
-import { partyNote, useShareWriter } from './form';
+import { useShareWriter } from './form';
 
 const FIELD_WIDTH = 94;
 const LEAST_NAME_WIDTH = 96;
@@ -25,7 +26,11 @@ export function ShareRow({ share, shares, onChange }: SharesProps & { share: Dra
   const { name } = share;
   return (
     <View style={styles.row}>
-      <Row title={name} subtitle={partyNote(t, share)} style={styles.party} />
+      <Row
+        title={name}
+        subtitle={partyNote(t, { ...share, isMember: share.partyId !== null })}
+        style={styles.party}
+      />
       <View style={styles.controls}>
         <View style={{ width }}>
           <TextWell

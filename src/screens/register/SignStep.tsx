@@ -5,11 +5,11 @@ import { Card } from '@/components/basics/Card';
 import { Words } from '@/components/basics/Words';
 import { TextButton } from '@/components/controls/TextButton';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useLocale } from '@/hooks/useLocale';
 import { uploadProgress } from '@/store/draftUpload';
 import type { SongDraft } from '@/utils/songDraft';
 import { listSongs } from '@domain/calls/songs';
 import { CONSENT, DOCUMENT_TITLES } from '@domain/consent';
-import type { Locale } from '@domain/locales';
 import { foldText } from '@domain/text';
 import { DraftInput } from './DraftInput';
 import type { DraftForm } from './form';
@@ -26,9 +26,9 @@ function SameTitleWarning({ draft }: { draft: SongDraft }) {
 }
 
 export function SignStep({ form }: { form: DraftForm }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { slot, draft } = form;
-  const locale = i18n.language as Locale;
+  const locale = useLocale();
   const preview = (
     <TextButton
       label={t('viewDeclaration')}

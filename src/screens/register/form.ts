@@ -1,8 +1,7 @@
-import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { useFormats } from '@/hooks/useFormats';
 import type { ShareWriter } from '@/utils/draftShares';
-import type { DraftParty, SongDraft } from '@/utils/songDraft';
+import type { SongDraft } from '@/utils/songDraft';
 import { LIMITS } from '@domain/limits';
 import { toPercent, type ShareProblem } from '@domain/shares';
 
@@ -18,20 +17,8 @@ export interface DraftForm {
 
 export const ADD_KEYS = { author: 'addAuthor', composer: 'addComposer', publisher: 'addPublisher' } as const;
 
-const PROBLEM_KEYS = {
-  authorMissing: 'authorMissing',
-  tooManyParties: 'tooManyParties',
-  shareOutOfRange: 'shareOutOfRange',
-  partyRepeated: 'partyRepeated',
-  totalWrong: 'totalWrong',
-} as const;
-
 export const shareProblemText = (t: TFunction, { code }: ShareProblem) =>
-  t(PROBLEM_KEYS[code], { most: LIMITS.partiesPerSong });
-
-/** What tells a party from a namesake. */
-export const partyNote = (t: TFunction, { partyId, ipiNumber }: DraftParty) =>
-  compact([ipiNumber && `IPI ${ipiNumber}`, !partyId && t('nonMember')]).join(' · ');
+  t(code, { most: LIMITS.partiesPerSong });
 
 export function useShareWriter(): ShareWriter {
   const formats = useFormats();

@@ -1,5 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '@/hooks/useLocale';
 import { useSubmit } from '@/hooks/useSubmit';
 import { failureCodeOf } from '@/services/failure';
 import { send } from '@/services/server';
@@ -7,18 +8,16 @@ import { discardDraft, NEW_SONG_SLOT, savedDraft, saveDraft } from '@/store/draf
 import { finishUpload } from '@/store/draftUpload';
 import { toEntry } from '@/utils/draftEntry';
 import { submitSong } from '@domain/calls/registration';
-import type { Locale } from '@domain/locales';
 
 export function useSubmitDraft(slot: string) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const navigation = useNavigation();
 
   async function sendDraft() {
     await finishUpload(slot);
     const draft = savedDraft(slot);
-    return (
-      draft && send(submitSong, { ...toEntry(draft, i18n.language as Locale), typedName: draft.typedName })
-    );
+    return draft && send(submitSong, { ...toEntry(draft, locale), typedName: draft.typedName });
   }
 
   /** An upload expires after a day, and a draft may be older. */

@@ -43,7 +43,7 @@ export function RepertoireCount({ total, isSearching, filter, selection }: Reper
   return (
     <View style={styles.line}>
       <Words aria-live="polite" variant="overline" tone="muted" style={styles.count}>
-        {t('facetSongs', { count: total })}
+        {t('songCount', { count: total })}
       </Words>
       {(isSearching || finding.isPending) && <ActivityIndicator aria-label={t('loading')} color={muted} />}
       {selection.songs ? (

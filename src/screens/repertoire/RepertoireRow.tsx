@@ -6,6 +6,7 @@ import { Icon } from '@/components/basics/Icon';
 import { SongTile } from '@/components/basics/Tile';
 import { Words } from '@/components/basics/Words';
 import { RowCard, type RowProps } from '@/components/rows/Row';
+import { ChoiceMark } from '@/components/sheets/ChoiceList';
 import { SongStatusBadge } from '@/components/songs/SongStatusBadge';
 import { releaseText } from '@/components/songs/words';
 import type { ListedSong } from '@domain/calls/songs';
@@ -31,13 +32,7 @@ export const RepertoireRow = memo(function RepertoireRow({ song, isSelected, onT
           'aria-checked': isSelected,
           onPress: handleToggle,
           onLongPress: handleToggle,
-          trailing: (
-            <Icon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={24}
-              tone={isSelected ? 'accent' : 'muted'}
-            />
-          ),
+          trailing: <ChoiceMark isOn={isSelected} />,
         };
   return (
     <RowCard {...control} leading={<SongTile songId={id} title={title} size={TILE_SIZE} />} title={title}>

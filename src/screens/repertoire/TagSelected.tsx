@@ -1,8 +1,8 @@
 import { differenceBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Words } from '@/components/basics/Words';
+import { ButtonPair } from '@/components/controls/ButtonPair';
 import { FieldError } from '@/components/controls/Field';
 import { PillButton } from '@/components/controls/PillButton';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -24,20 +24,22 @@ function firstOverfull(songs: ListedSong[], add: Tag[], remove: Tag[]) {
   }
 }
 
-/** The buttons under a selection, and the sheet that tags all of its songs in one step. */
-export function TagSelected({ songs, onEnd }: { songs: ListedSong[]; onEnd: () => void }) {
+interface Selected {
+  songs: ListedSong[];
+  onEnd: () => void;
+}
+
+function TaggingForm({ songs, onEnd }: Selected) {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
   const [remove, setRemove] = useState<Tag[]>([]);
   const form = useTagForm([]);
-  const count = songs.length;
-  const overfull = isOpen && form.isValid ? firstOverfull(songs, form.tags, remove) : undefined;
-  const isTooMany = count > SONGS_PER_TAGGING;
+  const overfull = form.isValid ? firstOverfull(songs, form.tags, remove) : undefined;
+
   const tagging = useSubmit(
     () => send(tagSongs, { songIds: songs.map(({ id }) => id), add: form.tags, remove }),
     {
       onDone() {
-        announce({ kind: 'done', message: t('songsTagged', { count }) });
+        announce({ kind: 'done', message: t('songsTagged', { count: songs.length }) });
         onEnd();
       },
     },
@@ -45,35 +47,42 @@ export function TagSelected({ songs, onEnd }: { songs: ListedSong[]; onEnd: () =
 
   return (
     <>
+      <Words variant="small" tone="muted">
+        {t('tagSongsHint')}
+      </Words>
+      <TagFields form={form} />
+      <TagsToRemove songs={songs} chosen={remove} onChange={setRemove} />
+      {overfull && <FieldError message={`${overfull.title}: ${tagProblemText(t, overfull.problem)}`} />}
+      <PillButton
+        label={t('apply')}
+        disabled={form.tags.length + remove.length === 0 || overfull !== undefined}
+        isBusy={tagging.isPending}
+        onPress={() => form.check() && tagging.submit()}
+      />
+    </>
+  );
+}
+
+/** The buttons under a selection, and the sheet that tags all of its songs in one step. */
+export function TagSelected({ songs, onEnd }: Selected) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const count = songs.length;
+  const isTooMany = count > SONGS_PER_TAGGING;
+  return (
+    <>
       {isTooMany && <FieldError message={t('tooManySelected', { limit: SONGS_PER_TAGGING })} />}
-      <View style={styles.buttons}>
+      <ButtonPair>
         <PillButton kind="quiet" label={t('cancel')} onPress={onEnd} />
         <PillButton
           label={count === 0 ? t('selectToTag') : t('tagSongs', { count })}
           disabled={count === 0 || isTooMany}
           onPress={() => setOpen(true)}
-          style={styles.main}
         />
-      </View>
+      </ButtonPair>
       <Sheet title={t('tagSongs', { count })} isOpen={isOpen} onClose={() => setOpen(false)}>
-        <Words variant="small" tone="muted">
-          {t('tagSongsHint')}
-        </Words>
-        <TagFields form={form} />
-        <TagsToRemove songs={songs} chosen={remove} onChange={setRemove} />
-        {overfull && <FieldError message={`${overfull.title}: ${tagProblemText(t, overfull.problem)}`} />}
-        <PillButton
-          label={t('apply')}
-          disabled={form.tags.length + remove.length === 0 || overfull !== undefined}
-          isBusy={tagging.isPending}
-          onPress={() => form.check() && tagging.submit()}
-        />
+        <TaggingForm songs={songs} onEnd={onEnd} />
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
-  main: { flex: 1 },
-});

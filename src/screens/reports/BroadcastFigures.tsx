@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '@/components/page/BelowFold';
 import { Column, Columns } from '@/components/page/Columns';
 import { RankingCard } from '@/components/usages/RankingCard';
 import type { FigureScope } from '@/utils/usageScope';
@@ -24,25 +25,29 @@ export function BroadcastFigures({ report, scope }: { report: BroadcastReport; s
             rows={countries.map(counted)}
             scope={scope}
           />
-          <RankingCard
-            heading={t('topRadioChannels')}
-            by="channel"
-            rows={channels.radio.map(counted)}
-            scope={{ ...scope, channelType: 'radio' }}
-          />
-          <RankingCard
-            heading={t('topTvChannels')}
-            by="channel"
-            rows={channels.tv.map(counted)}
-            scope={{ ...scope, channelType: 'tv' }}
-          />
-          <BestMonth report={report} scope={scope} />
+          <BelowFold>
+            <RankingCard
+              heading={t('topRadioChannels')}
+              by="channel"
+              rows={channels.radio.map(counted)}
+              scope={{ ...scope, channelType: 'radio' }}
+            />
+            <RankingCard
+              heading={t('topTvChannels')}
+              by="channel"
+              rows={channels.tv.map(counted)}
+              scope={{ ...scope, channelType: 'tv' }}
+            />
+            <BestMonth report={report} scope={scope} />
+          </BelowFold>
         </Column>
         <Column>
-          <RankingCard heading={t('mostPlayedSongs')} by="song" rows={songs.map(counted)} scope={scope} />
-          <WhatChanged total={counted(report)} comparison={report.comparison} scope={scope} />
-          <OnAirHours hours={report.hours} />
-          <RankingCard heading={t('topShows')} by="show" rows={shows.map(counted)} scope={scope} />
+          <BelowFold>
+            <RankingCard heading={t('mostPlayedSongs')} by="song" rows={songs.map(counted)} scope={scope} />
+            <WhatChanged total={counted(report)} comparison={report.comparison} scope={scope} />
+            <OnAirHours hours={report.hours} />
+            <RankingCard heading={t('topShows')} by="show" rows={shows.map(counted)} scope={scope} />
+          </BelowFold>
         </Column>
       </Columns>
     </>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '@/components/page/BelowFold';
 import { Column, Columns } from '@/components/page/Columns';
 import { RankingCard } from '@/components/usages/RankingCard';
 import type { FigureScope } from '@/utils/usageScope';
@@ -18,17 +19,26 @@ export function OnlineFigures({ report, scope }: { report: OnlineReport; scope: 
       <Columns>
         <Column>
           <RankingCard heading={t('earningsByDsp')} by="dsp" rows={dsps.map(counted)} scope={scope} />
-          <RankingCard heading={t('mostProfitableSongs')} by="song" rows={songs.map(counted)} scope={scope} />
+          <BelowFold>
+            <RankingCard
+              heading={t('mostProfitableSongs')}
+              by="song"
+              rows={songs.map(counted)}
+              scope={scope}
+            />
+          </BelowFold>
         </Column>
         <Column>
-          <QuarterlyTrend trend={report.trend} scope={scope} />
-          <WhatChanged total={counted(report)} comparison={report.comparison} scope={scope} />
-          <RankingCard
-            heading={t('earningsByCountry')}
-            by="country"
-            rows={countries.map(counted)}
-            scope={scope}
-          />
+          <BelowFold>
+            <QuarterlyTrend trend={report.trend} scope={scope} />
+            <WhatChanged total={counted(report)} comparison={report.comparison} scope={scope} />
+            <RankingCard
+              heading={t('earningsByCountry')}
+              by="country"
+              rows={countries.map(counted)}
+              scope={scope}
+            />
+          </BelowFold>
         </Column>
       </Columns>
     </>

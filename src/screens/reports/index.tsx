@@ -7,12 +7,9 @@ import { ScrollPage } from '@/components/page/ScrollPage';
 import { WhenLoaded } from '@/components/page/WhenLoaded';
 import { useReportViewStore } from '@/store/reportViewStore';
 import { MEDIA } from '@domain/usage';
-import { BroadcastFigures } from './BroadcastFigures';
-import { NoPlays } from './NoPlays';
-import { OnlineFigures } from './OnlineFigures';
 import { PeriodSwitch, YearStepper } from './PeriodPicker';
-import { QuarterlyTrend } from './QuarterlyTrend';
 import { ReportedUntil } from './ReportedUntil';
+import { ReportFigures } from './ReportFigures';
 import { useReport } from './useReport';
 
 const setView = useReportViewStore.setState;
@@ -22,22 +19,6 @@ export function ReportsScreen() {
   const { medium, facets } = useReportViewStore();
   const { loaded, period, choosePeriod, suggestedTags } = useReport();
   const media = MEDIA.map((value) => ({ value, label: t(value) }));
-
-  function figuresOf(report: NonNullable<typeof loaded.data>) {
-    const { from, to, currency } = report;
-    if (!currency) return <NoPlays />;
-    const scope = { medium, facets, from, to, currency };
-    if (!('trend' in report))
-      return report.lines > 0 ? <BroadcastFigures report={report} scope={scope} /> : <NoPlays />;
-    if (report.lines > 0) return <OnlineFigures report={report} scope={scope} />;
-    // The trend does not follow the period, so it has something to say even where the period has not.
-    return (
-      <>
-        <NoPlays />
-        <QuarterlyTrend trend={report.trend} scope={scope} />
-      </>
-    );
-  }
 
   return (
     <ScrollPage
@@ -65,7 +46,7 @@ export function ReportsScreen() {
               onChange={(currency) => setView({ currency })}
             />
             <ReportedUntil report={report} />
-            {figuresOf(report)}
+            <ReportFigures report={report} facets={facets} />
           </>
         )}
       </WhenLoaded>

@@ -1,7 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { PillButton } from '@/components/controls/PillButton';
 import { EmailField, PasswordField } from '@/components/entrance/CredentialFields';
+import { useSoleEntry } from '@/hooks/useEntry';
 import { useSubmit } from '@/hooks/useSubmit';
 import { choosePassword } from '@/services/auth';
 import { announce } from '@/store/noticeStore';
@@ -10,6 +11,7 @@ import { useSessionStore } from '@/store/sessionStore';
 import { characterCount } from '@domain/text';
 
 const LEAST_LENGTH = 8;
+const passwordSchema = z.string().refine((password) => characterCount(password) >= LEAST_LENGTH);
 
 export function NewPasswordForm({
   code,
@@ -21,13 +23,12 @@ export function NewPasswordForm({
   onDone: () => void;
 }) {
   const { t } = useTranslation();
-  const [password, setPassword] = useState('');
-  const [wasTried, setTried] = useState(false);
+
   const isAnothersPhone = useSessionStore(({ account }) => account !== null && account.email !== email);
-  const isLongEnough = characterCount(password) >= LEAST_LENGTH;
+
   const rule = t('passwordRule', { least: LEAST_LENGTH });
 
-  async function save() {
+  async function save(password: string) {
     await choosePassword(code, password);
     const announceSaved = () => announce({ kind: 'done', message: t('passwordSaved') });
     // A link must not put another member's draft at risk. And its code is spent, so nothing is retried from here.
@@ -39,18 +40,18 @@ export function NewPasswordForm({
     messages: { not_found: t('passwordLinkSpent'), invalid: t('passwordTooWeak') },
     onDone,
   });
-  const handleSubmit = () => (isLongEnough ? submit() : setTried(true));
+  const { entry, handleSubmit } = useSoleEntry(passwordSchema, { rule, onValid: submit });
 
   return (
     <>
       <EmailField value={email} readOnly />
       <PasswordField
         label={t('newPassword')}
-        value={password}
+        {...entry}
         hint={rule}
-        error={wasTried && !isLongEnough ? rule : undefined}
+
         autoComplete="new-password"
-        onChangeText={setPassword}
+
         onSubmitEditing={handleSubmit}
       />
       <PillButton label={t('savePassword')} isBusy={isPending} onPress={handleSubmit} />

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/controls/PillButton';
 import { TextField } from '@/components/controls/TextField';
+import { useSoleEntry } from '@/hooks/useEntry';
 import { useSubmit } from '@/hooks/useSubmit';
 import { chooseDisplayName } from '@/store/account';
 import { nameSchema } from '@domain/calls/fields';
@@ -9,22 +9,21 @@ import { LIMITS } from '@domain/limits';
 
 export function DisplayNameForm({ current, onDone }: { current: string; onDone: () => void }) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState(current);
-  const { data: name } = nameSchema.safeParse(typed);
+
   const { submit, isPending } = useSubmit(chooseDisplayName, { onDone });
-  const handleSubmit = () => name && submit(name);
+  const rule = t('nameRule', { most: LIMITS.nameLength });
+  const { entry, handleSubmit } = useSoleEntry(nameSchema, { rule, initial: current, onValid: submit });
   return (
     <>
       <TextField
         label={t('displayName')}
         hint={t('displayNameHint')}
-        error={name ? undefined : t('displayNameRule', { most: LIMITS.nameLength })}
-        value={typed}
+        {...entry}
         autoComplete="name"
-        onChangeText={setTyped}
+
         onSubmitEditing={handleSubmit}
       />
-      <PillButton label={t('saveName')} disabled={!name} isBusy={isPending} onPress={handleSubmit} />
+      <PillButton label={t('saveName')} isBusy={isPending} onPress={handleSubmit} />
     </>
   );
 }

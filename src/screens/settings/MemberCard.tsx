@@ -10,7 +10,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { useSessionStore } from '@/store/sessionStore';
 import { DisplayNameForm } from './DisplayNameForm';
 
-const ROLE_KEYS = { author: 'membershipAuthor', publisher: 'membershipPublisher' } as const;
+const ROLE_KEYS = { author: 'membershipAuthor', publisher: 'rolePublisher' } as const;
 
 export function MemberCard() {
   const { t } = useTranslation();

@@ -4,48 +4,48 @@ import { Callout } from '@/components/basics/Callout';
 import { PillButton } from '@/components/controls/PillButton';
 import { BrandPage } from '@/components/entrance/BrandPage';
 import { EmailField } from '@/components/entrance/CredentialFields';
+import { useSoleEntry } from '@/hooks/useEntry';
 import { useSubmit } from '@/hooks/useSubmit';
 import { sendAs } from '@/services/server';
 import { requestPasswordLink } from '@domain/calls/account';
 import { emailSchema } from '@domain/calls/fields';
 
-interface ForgottenPasswordProps {
-  email: string;
-  onEmailChange: (email: string) => void;
-  onBack: () => void;
-}
-
-export function ForgottenPassword({ email, onEmailChange, onBack }: ForgottenPasswordProps) {
+export function ForgottenPassword({ email, onBack }: { email: string; onBack: (email: string) => void }) {
   const { t } = useTranslation();
-  const [stage, setStage] = useState<'typing' | 'tried' | 'sent'>('typing');
-  const { data: address } = emailSchema.safeParse(email);
-  const { submit, isPending } = useSubmit(() => sendAs(null, requestPasswordLink, { email }), {
-    isReadOnly: true,
-    onDone: () => setStage('sent'),
+  const [sentTo, setSentTo] = useState<string>();
+  const { submit, isPending } = useSubmit(
+    (address: string) => sendAs(null, requestPasswordLink, { email: address }).then(() => setSentTo(address)),
+    { isReadOnly: true },
+  );
+  const { entry, handleSubmit } = useSoleEntry(emailSchema, {
+    rule: t('emailInvalid'),
+    initial: email,
+    onValid: submit,
   });
-  const handleSubmit = () => (address ? submit() : setStage('tried'));
-
   return (
     <BrandPage subtitle={t('forgotPasswordHint')}>
-      {stage === 'sent' ? (
+      {sentTo ? (
         <Callout
           icon="mail"
           title={t('passwordLinkSent')}
-          text={t('passwordLinkSentHint', { email: address })}
+          text={t('passwordLinkSentHint', { email: sentTo })}
         />
       ) : (
         <>
           <EmailField
-            value={email}
-            error={stage === 'tried' && !address ? t('emailInvalid') : undefined}
+            {...entry}
             enterKeyHint="send"
-            onChangeText={onEmailChange}
+
             onSubmitEditing={handleSubmit}
           />
           <PillButton label={t('sendPasswordLink')} isBusy={isPending} onPress={handleSubmit} />
         </>
       )}
-      <PillButton kind={stage === 'sent' ? 'main' : 'quiet'} label={t('backToSignIn')} onPress={onBack} />
+      <PillButton
+        kind={sentTo ? 'main' : 'quiet'}
+        label={t('backToSignIn')}
+        onPress={() => onBack(entry.value)}
+      />
     </BrandPage>
   );
 }

@@ -12,18 +12,21 @@ export function SignInScreen() {
   const [email, setEmail] = useState(useSessionStore((session) => session.account?.email ?? ''));
   const [step, setStep] = useState<'gate' | 'password' | 'forgotten' | 'notAMember'>('gate');
   const handlePassword = () => setStep('password');
+  const goWithEmailTo = (next: typeof step) => (typed: string) => {
+    setEmail(typed);
+    setStep(next);
+  };
   useAndroidBack(step === 'forgotten' || step === 'notAMember', handlePassword);
 
   if (step === 'gate' && isLocked) return <BiometricGate onPassword={handlePassword} />;
-  if (step === 'forgotten')
-    return <ForgottenPassword email={email} onEmailChange={setEmail} onBack={handlePassword} />;
-  if (step === 'notAMember') return <NotAMember email={email.trim()} onBack={handlePassword} />;
+  if (step === 'forgotten') return <ForgottenPassword email={email} onBack={goWithEmailTo('password')} />;
+  if (step === 'notAMember') return <NotAMember email={email} onBack={handlePassword} />;
   return (
     <PasswordForm
       email={email}
-      onEmailChange={setEmail}
-      onForgotten={() => setStep('forgotten')}
-      onNotAMember={() => setStep('notAMember')}
+
+      onForgotten={goWithEmailTo('forgotten')}
+      onNotAMember={goWithEmailTo('notAMember')}
       onBiometrics={isLocked ? () => setStep('gate') : undefined}
     />
   );

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/basics/Card';
 import { Divided } from '@/components/basics/Divided';
-import { IconTile } from '@/components/basics/Tile';
+import { FileTile } from '@/components/basics/Tile';
 import { IconButton } from '@/components/controls/IconButton';
 import { Row } from '@/components/rows/Row';
 import { useShareFile } from '@/hooks/useFile';
-import { contentTypeOf } from '@domain/attachments';
 import { getAttachmentFile } from '@domain/calls/files';
 import type { SongDetail } from '@domain/calls/songs';
 
@@ -13,7 +12,7 @@ export function AttachedFile({ song: { id, attachment } }: { song: SongDetail })
   const { t } = useTranslation();
   const sharing = useShareFile(getAttachmentFile);
   if (!attachment) return null;
-  const isAudio = contentTypeOf(attachment.fileName).startsWith('audio/');
+
   const share = (
     <IconButton
       icon="share-outline"
@@ -27,7 +26,7 @@ export function AttachedFile({ song: { id, attachment } }: { song: SongDetail })
     <Card heading={t('attachedFile')}>
       <Divided>
         <Row
-          leading={<IconTile icon={isAudio ? 'musical-notes' : 'document-text'} />}
+          leading={<FileTile fileName={attachment.fileName} />}
           title={attachment.fileName}
           trailing={share}
         />

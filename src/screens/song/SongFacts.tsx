@@ -3,9 +3,9 @@ import { Callout } from '@/components/basics/Callout';
 import { Card } from '@/components/basics/Card';
 import { Divided } from '@/components/basics/Divided';
 import { FactRow } from '@/components/rows/FactRow';
+import { useLocale } from '@/hooks/useLocale';
 import type { SongDetail } from '@domain/calls/songs';
 import { writeDuration } from '@domain/duration';
-import type { Locale } from '@domain/locales';
 import { songLanguageName } from '@domain/songLanguages';
 
 /** A much-covered song has hundreds. */
@@ -17,7 +17,8 @@ function isrcList(isrcs: string[]) {
 }
 
 export function SongFacts({ song }: { song: SongDetail }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const { durationSec, language, can } = song;
   const facts = [
     [t('altTitle'), song.altTitle],
@@ -25,7 +26,7 @@ export function SongFacts({ song }: { song: SongDetail }) {
     [t('workCode'), song.workCode],
     ['ISRC', isrcList(song.isrcs)],
     [t('duration'), durationSec === null ? null : writeDuration(durationSec)],
-    [t('songLanguage'), language && songLanguageName(language, i18n.language as Locale)],
+    [t('songLanguage'), language && songLanguageName(language, locale)],
     [t('facetGenre'), song.genre],
   ] as const;
   return (

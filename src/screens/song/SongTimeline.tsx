@@ -19,7 +19,7 @@ function Step({ event, at, name, reason, isLast }: SongEvent & { isLast: boolean
   const formats = useFormats();
   const backgroundColor = usePalette().well;
   const { icon, tone, labelKey } = EVENT_LOOKS[event];
-  const moment = new Date(at);
+
   return (
     <View accessible style={styles.step}>
       <View style={styles.rail}>
@@ -30,7 +30,7 @@ function Step({ event, at, name, reason, isLast }: SongEvent & { isLast: boolean
         <Words variant="strong">{t(labelKey, { name })}</Words>
         {reason && <Words variant="small">{reason}</Words>}
         <Words variant="small" tone="muted" tabular>
-          {formats.date(localDate(moment))}, {localTime(moment)}
+          {formats.date(localDate(at))}, {localTime(at)}
         </Words>
       </View>
     </View>

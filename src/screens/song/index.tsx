@@ -20,7 +20,7 @@ export function SongScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <AnswerPage title={t('songDetail')} tint={songTint(id)} loaded={useAnswer(getSong, { id })}>
+    <AnswerPage title={t('song')} tint={songTint(id)} loaded={useAnswer(getSong, { id })}>
       {(song) => (
         <>
           <SongHero song={song} />

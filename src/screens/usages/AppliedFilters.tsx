@@ -23,8 +23,8 @@ export function AppliedFilters({ scope, onChange }: ScopeChoice) {
     label ? [{ label, without: omit(scope, fields) }] : [];
 
   const chips = [
-    ...chip(songId && (scope.title ?? t('filterSong')), 'songId', 'title'),
-    ...chip(statementId && (scope.statementRef ?? t('filterStatement')), 'statementId', 'statementRef'),
+    ...chip(songId && (scope.title ?? t('song')), 'songId', 'title'),
+    ...chip(statementId && (scope.statementRef ?? t('statementTitle')), 'statementId', 'statementRef'),
     ...chip(scope.show, 'show'),
     ...chip(scope.channel, 'channel'),
     ...chip(scope.dsp, 'dsp'),

@@ -52,7 +52,7 @@ function Songs({ value, onChoose, onClose }: SongChoice) {
 export function SongSheet({ isOpen, ...choice }: SongChoice & Pick<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   return (
-    <Sheet isTall title={t('filterSong')} isOpen={isOpen} onClose={choice.onClose}>
+    <Sheet isTall title={t('song')} isOpen={isOpen} onClose={choice.onClose}>
       <Songs {...choice} />
     </Sheet>
   );

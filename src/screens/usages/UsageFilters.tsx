@@ -24,7 +24,7 @@ export function UsageFilters({ scope, onChange }: ScopeChoice) {
   return (
     <>
       <ChipRow>
-        <Chip label={t('filterSong')} endIcon="chevron-down" onPress={() => setPicker('song')} />
+        <Chip label={t('song')} endIcon="chevron-down" onPress={() => setPicker('song')} />
         <Chip label={t('country')} endIcon="chevron-down" onPress={() => setPicker('country')} />
         <Chip label={t('filterDates')} endIcon="chevron-down" onPress={() => setPicker('dates')} />
         {CHANNEL_TYPES.map((type) => (
