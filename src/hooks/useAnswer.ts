@@ -4,6 +4,7 @@ import { fetchAndSave, savedAnswer } from '@/services/savedAnswers';
 import { send } from '@/services/server';
 import { toRequest, type Answer, type Call, type Sent } from '@domain/calls/call';
 import { useLoaded, type Loaded } from './useLoaded';
+import { useWasSeen } from './useWasSeen';
 
 /** A call's answer: at once from the device where it was seen before, then fresh from the server. */
 export function useAnswer<C extends Call>(call: C, input: Sent<C>, { enabled = true } = {}) {
@@ -14,7 +15,7 @@ export function useAnswer<C extends Call>(call: C, input: Sent<C>, { enabled = t
     queryFn: (): Promise<unknown> => fetchAndSave(path, () => send(call, input)),
     initialData: () => saved()?.answer,
     initialDataUpdatedAt: () => saved()?.fetchedAt,
-    enabled,
+    enabled: useWasSeen() && enabled,
   });
   return useLoaded(query) as Loaded<Answer<C>>;
 }

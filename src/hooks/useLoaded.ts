@@ -1,6 +1,6 @@
 import { onlineManager, type QueryObserverResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { failureCodeOf, isPassing, type FailureCode } from '@/services/failure';
 import { announceFailure } from '@/store/noticeStore';
 import { useSessionStore } from '@/store/sessionStore';
@@ -27,22 +27,28 @@ const isRecent = (fetchedAt: number) => Date.now() - fetchedAt < RECENT_MS;
 export function useLoaded<Data>(query: QueryObserverResult<Data>): Loaded<Data> {
   const isOnline = useIsOnline();
   const isOpen = useSessionStore((session) => session.phase === 'open');
-  const isInView = useIsFocused() && isOpen;
-  const { error, dataUpdatedAt, isFetching } = query;
+  const navigation = useNavigation();
+  const { error, dataUpdatedAt, isFetching, refetch } = query;
   // What is no longer the member's does not stay on show.
   const data = failureCodeOf(error) === 'not_found' ? undefined : query.data;
-  const refresh = () => query.refetch({ cancelRefetch: false });
+  const refresh = useCallback(() => refetch({ cancelRefetch: false }), [refetch]);
 
-  const handleFocus = useEffectEvent(() => query.isStale && void refresh());
+  // Focus is listened to, not read, so that changing tabs draws neither of them again.
+  const handleFocus = useEffectEvent(
+    () => isOpen && navigation.isFocused() && query.isStale && void refresh(),
+  );
   useEffect(() => {
-    if (isInView) handleFocus();
-  }, [isInView]);
+    handleFocus();
+    return navigation.addListener('focus', () => handleFocus());
+  }, [isOpen, navigation]);
 
-  const handleError = useEffectEvent((code: FailureCode) => announceFailure(code, () => void refresh()));
-  useEffect(() => {
-    const code = failureCodeOf(error);
-    if (error && isOnline && isInView && !isFetching && isPassing(code)) return handleError(code);
-  }, [error, isOnline, isInView, isFetching]);
+  useFocusEffect(
+    useCallback(() => {
+      const code = failureCodeOf(error);
+      if (error && isOnline && isOpen && !isFetching && isPassing(code))
+        return announceFailure(code, () => void refresh());
+    }, [error, isOnline, isOpen, isFetching, refresh]),
+  );
 
   const failure = !isOnline ? 'offline' : error && !isFetching ? failureCodeOf(error) : null;
   const mayBeOutdated = failure !== null || (isFetching && !isRecent(dataUpdatedAt));

@@ -7,6 +7,7 @@ import { fetchAndSave, savedAnswer } from '@/services/savedAnswers';
 import { send } from '@/services/server';
 import { toRequest, type Answer, type Call, type Sent } from '@domain/calls/call';
 import { useLoaded, type Loaded } from './useLoaded';
+import { useWasSeen } from './useWasSeen';
 
 interface AnyPage {
   items: unknown[];
@@ -43,6 +44,7 @@ export function usePages<C extends Call<z.ZodType, z.ZodType<AnyPage>>>(
       return first && { pages: [first], pageParams: [''] };
     },
     initialDataUpdatedAt: () => saved()?.fetchedAt,
+    enabled: useWasSeen(),
   });
   const pages = query.data?.pages;
   const data = useMemo(() => pages && { ...pages[0], items: pages.flatMap(({ items }) => items) }, [pages]);

@@ -10,7 +10,7 @@ import { LeaveGuard } from '@/components/sheets/LeaveGuard';
 import { TagFields } from '@/components/songs/TagFields';
 import { WithSong } from '@/components/songs/WithSong';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useTagForm } from '@/hooks/useTagForm';
+import { useTagEdits, useTagForm } from '@/hooks/useTagForm';
 import { send } from '@/services/server';
 import { songTint } from '@/utils/colour';
 import { setSongTags, type SongDetail } from '@domain/calls/songs';
@@ -18,7 +18,7 @@ import { tagLabel } from '@domain/tags';
 
 function TagEditor({ song: { id, title, tags } }: { song: SongDetail }) {
   const { t } = useTranslation();
-  const form = useTagForm(tags);
+  const form = useTagForm(tags, useTagEdits());
   const [isSaved, setSaved] = useState(false);
   const saving = useSubmit(() => send(setSongTags, { id, tags: form.tags }), {
     onDone: () => setSaved(true),

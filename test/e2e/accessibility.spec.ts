@@ -10,18 +10,21 @@ import { walk } from '../tour/walk';
 
 test.use({ viewport: { width: 320, height: 1400 } });
 
+/** The themes differ only in colour, so the second needs only the rules about that. */
+const RULES = { light: {}, dark: { runOnly: ['color-contrast', 'link-in-text-block'] } };
+
 async function expectAccessible(page, member, scenes) {
   await page.addInitScript(axe.source);
   await signIn(page, member);
   await walk(page, scenes, async (name) => {
     expect.soft(await layoutFaults(page), name).toEqual([]);
-    for (const colorScheme of ['light', 'dark']) {
+    for (const [colorScheme, rules] of Object.entries(RULES)) {
       await page.emulateMedia({ colorScheme });
-      const violations = await page.evaluate(async () => {
+      const violations = await page.evaluate(async (options) => {
         await new Promise(requestAnimationFrame);
         await new Promise(requestIdleCallback);
-        return (await window.axe.run({ iframes: false, resultTypes: ['violations'] })).violations;
-      });
+        return (await window.axe.run({ ...options, iframes: false, resultTypes: ['violations'] })).violations;
+      }, rules);
       const found = violations.map(
         ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '')}`,
       );

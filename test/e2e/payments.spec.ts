@@ -97,8 +97,8 @@ test('the income summary takes any tax year, and is shared as PDF and CSV', asyn
   await expect(front(page)).toContainText('Nothing was paid in this period');
 
   await button(page, 'Dates').click();
-  await page.getByLabel('From', { exact: true }).fill('2021-04-06');
-  await page.getByLabel('To', { exact: true }).fill('2022-04-05');
+  await page.getByRole('dialog').getByLabel('From', { exact: true }).fill('2021-04-06');
+  await page.getByRole('dialog').getByLabel('To', { exact: true }).fill('2022-04-05');
   await button(page, 'Apply').click();
   await expect(card(page, 'Income in EUR')).toContainText(
     'Gross royalties€1,000.00Withholding tax-€150.00Net€850.00',

@@ -79,7 +79,7 @@ test('the period, currency, tag and writer each narrow a report', async ({ page 
   await expect(page.getByText('No plays reported for this period')).toBeVisible();
 
   await choose(page, 'Choose dates');
-  await page.getByLabel('To', { exact: true }).fill(`${YEAR}-11-04`);
+  await page.getByRole('dialog').getByLabel('To', { exact: true }).fill(`${YEAR}-11-04`);
   await press(page, 'Apply');
   await expect(earnings).toContainText('€2.50');
 

@@ -137,7 +137,7 @@ test('a new name and appearance outlast a relaunch', async ({ page }) => {
   await signIn(page, member, '/settings');
   await choice(page, 'Light').click();
   await tap(page, 'Change name');
-  await page.getByLabel('Your name in the app').fill('Stage Name');
+  await page.getByRole('dialog').getByLabel('Your name in the app').fill('Stage Name');
   await tap(page, 'Save name');
   await expect(front(page)).toContainText('Stage Name');
 

@@ -26,7 +26,10 @@ test('a wrong password is named, and an address with capitals and a space signs 
   const { email, password } = await newMember();
   await page.goto('/');
   await tap(page, 'Sign in');
-  await expect(page.getByRole('alert')).toContainText('Enter your full e-mail address');
+  await expect(page.getByRole('alert')).toContainText([
+    'Enter your full e-mail address',
+    'Enter your password',
+  ]);
   for (const login of [
     { email, password: 'not-this' },
     { email: freshEmail(), password },

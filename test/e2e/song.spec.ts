@@ -41,6 +41,13 @@ test('a song shows its facts, chain and earnings, and gives its certificate and 
   expect(await pdfText(await sharedBy(page, 'Share'))).toContain('Harbour Lights');
 
   await button(page, 'Back').click();
+  await page.context().setOffline(true);
+  await button(page, 'Registration certificate').click();
+  await expect(page.getByTitle('Registration certificate')).toBeVisible();
+  await expect(page.getByRole('status')).toContainText('Last updated');
+  await page.context().setOffline(false);
+
+  await button(page, 'Back').click();
   await button(page, '£2.50').click();
   await expect(front(page)).toContainText(/£2\.50.*07:45/);
   await expect(front(page)).not.toContainText('21:14');

@@ -119,7 +119,9 @@ test('a publisher tags more than a page of songs in one step, and is told which 
   await button(page, 'Select all').click();
 
   await button(page, 'Tag 56 songs').click();
-  await field(page, 'Album').fill('Score');
+  await field(page, 'Album').fill('re');
+  await page.keyboard.press('Home');
+  await page.keyboard.type('Sco');
   await enter(page, 'Custom tags', 'film');
   await page.getByRole('checkbox', { name: 'Remove unsorted' }).click();
   await expect(button(page, 'Apply')).toBeDisabled();

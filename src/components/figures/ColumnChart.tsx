@@ -77,7 +77,7 @@ export function ColumnChart({ columns, selected, onSelect, children }: ColumnCha
         />
         <Animated.View style={[styles.bars, { transformOrigin: [0, baseline, 0] }, growing]}>
           {width > 0 && (
-            <Svg width={width} height={HEIGHT}>
+            <Svg aria-hidden width={width} height={HEIGHT}>
               <Line x2={width} y1={baseline} y2={baseline} stroke={palette.muted} strokeOpacity={0.35} />
               {columns.map(drawColumn)}
             </Svg>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { CARD_RADIUS, GAP } from '@/constants/look';
+import { useWasSeen } from '@/hooks/useWasSeen';
 import { useWellColour } from '@/hooks/useWellColour';
 
 const PULSE_MS = 900;
@@ -21,7 +22,10 @@ export function Skeleton({ shape }: { shape: SkeletonShape }) {
   const { t } = useTranslation();
   const backgroundColor = useWellColour();
   const opacity = useSharedValue(0.8);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_MS }), -1, true)), [opacity]);
+  const wasSeen = useWasSeen();
+  useEffect(() => {
+    if (wasSeen) opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_MS }), -1, true));
+  }, [wasSeen, opacity]);
   const pulsing = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[styles.lines, pulsing]}>

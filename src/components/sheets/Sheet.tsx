@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -74,17 +74,20 @@ export function Sheet({ title, isOpen, onClose, isTall = false, children }: Shee
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - MEASURE.single) / 2);
   const modal = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  const [isUp, setUp] = useState(false);
 
   useAndroidBack(isOpen, onClose);
   useEffect(() => {
-    if (isOpen === isPresented.current) return;
+    // The library can lose an order that it gets while the sheet moves, so each waits for the last to end.
+    if (isOpen === isPresented.current || isOpen === isUp) return;
     isPresented.current = isOpen;
     Keyboard.dismiss();
     if (isOpen) modal.current?.present();
     else modal.current?.dismiss();
-  }, [isOpen]);
+  }, [isOpen, isUp]);
 
   function handleDismiss() {
+    setUp(false);
     if (!isPresented.current) return;
     isPresented.current = false;
     onClose();
@@ -93,7 +96,8 @@ export function Sheet({ title, isOpen, onClose, isTall = false, children }: Shee
   const content = (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={isUp}
+      aria-hidden={!isUp}
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={[styles.content, isTall && styles.fill, { paddingBottom: insets.bottom + MARGIN }]}
@@ -123,6 +127,7 @@ export function Sheet({ title, isOpen, onClose, isTall = false, children }: Shee
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Grip}
+      onChange={(index) => index >= 0 && setUp(true)}
       onDismiss={handleDismiss}
       style={{ marginHorizontal }}
     >

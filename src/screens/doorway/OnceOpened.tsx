@@ -1,11 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { WasSeen } from '@/hooks/useWasSeen';
 import { useSessionStore } from '@/store/sessionStore';
 
+function useHasBeen(isNow: boolean) {
+  const [hasBeen, setHasBeen] = useState(isNow);
+  if (isNow && !hasBeen) setHasBeen(true);
+  return hasBeen;
+}
+
+/** The screen in front mounts at once. The others follow in the background, from what is saved on the device. */
 function OnceOpened({ children }: { children: ReactElement }) {
-  const isOpen = useSessionStore((session) => session.phase === 'open');
-  const [hasOpened, setOpened] = useState(isOpen);
-  if (isOpen && !hasOpened) setOpened(true);
-  return hasOpened && children;
+  const hasOpened = useHasBeen(useSessionStore((session) => session.phase === 'open'));
+  const wasSeen = useHasBeen(useIsFocused());
+  const isDue = useDeferredValue(hasOpened, false) || (hasOpened && wasSeen);
+  return <WasSeen value={useDeferredValue(wasSeen)}>{isDue && children}</WasSeen>;
 }
 
 /** A navigator's `screenLayout`. Navigators mount at once, to hold a link's place; screens wait for the session. */

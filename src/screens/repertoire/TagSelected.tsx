@@ -9,7 +9,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { TagFields } from '@/components/songs/TagFields';
 import { tagProblemText } from '@/components/songs/words';
 import { useSubmit } from '@/hooks/useSubmit';
-import { reviewTagsToday, useTagForm } from '@/hooks/useTagForm';
+import { reviewTagsToday, useTagEdits, useTagForm, type HeldTagEdits } from '@/hooks/useTagForm';
 import { send } from '@/services/server';
 import { announce } from '@/store/noticeStore';
 import { SONGS_PER_TAGGING, tagSongs, type ListedSong } from '@domain/calls/songs';
@@ -29,10 +29,15 @@ interface Selected {
   onEnd: () => void;
 }
 
-function TaggingForm({ songs, onEnd }: Selected) {
+interface TaggingFormProps extends Selected {
+  edits: HeldTagEdits;
+  remove: Tag[];
+  onRemoveChange: (tags: Tag[]) => void;
+}
+
+function TaggingForm({ songs, edits, remove, onRemoveChange, onEnd }: TaggingFormProps) {
   const { t } = useTranslation();
-  const [remove, setRemove] = useState<Tag[]>([]);
-  const form = useTagForm([]);
+  const form = useTagForm([], edits);
   const overfull = form.isValid ? firstOverfull(songs, form.tags, remove) : undefined;
 
   const tagging = useSubmit(
@@ -51,7 +56,7 @@ function TaggingForm({ songs, onEnd }: Selected) {
         {t('tagSongsHint')}
       </Words>
       <TagFields form={form} />
-      <TagsToRemove songs={songs} chosen={remove} onChange={setRemove} />
+      <TagsToRemove songs={songs} chosen={remove} onChange={onRemoveChange} />
       {overfull && <FieldError message={`${overfull.title}: ${tagProblemText(t, overfull.problem)}`} />}
       <PillButton
         label={t('apply')}
@@ -67,6 +72,8 @@ function TaggingForm({ songs, onEnd }: Selected) {
 export function TagSelected({ songs, onEnd }: Selected) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  const [remove, setRemove] = useState<Tag[]>([]);
+  const edits = useTagEdits();
   const count = songs.length;
   const isTooMany = count > SONGS_PER_TAGGING;
   return (
@@ -81,7 +88,7 @@ export function TagSelected({ songs, onEnd }: Selected) {
         />
       </ButtonPair>
       <Sheet title={t('tagSongs', { count })} isOpen={isOpen} onClose={() => setOpen(false)}>
-        <TaggingForm songs={songs} onEnd={onEnd} />
+        <TaggingForm songs={songs} edits={edits} remove={remove} onRemoveChange={setRemove} onEnd={onEnd} />
       </Sheet>
     </>
   );

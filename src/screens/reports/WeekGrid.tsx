@@ -38,7 +38,7 @@ export function WeekGrid({ values, selected, description, onSelect }: WeekGridPr
 
   return (
     <TouchPlot description={description} onWidth={setWidth} onTouch={handleTouch}>
-      <Svg width="100%" height={DAYS * ROW_HEIGHT + HOUR_LABEL_HEIGHT}>
+      <Svg aria-hidden width="100%" height={DAYS * ROW_HEIGHT + HOUR_LABEL_HEIGHT}>
         {column > CELL_GAP &&
           values.map((value, index) => (
             <Rect

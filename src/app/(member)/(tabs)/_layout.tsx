@@ -10,7 +10,7 @@ export default function TabLayout() {
       tabBar={(tabs) => <TabBar {...tabs} />}
     >
       {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
+        <Tabs.Screen key={name} name={name} options={{ lazy: name === 'settings' }} />
       ))}
     </Tabs>
   );
