@@ -13,7 +13,7 @@ const GRPC_PREFIX_BYTES = 5;
 const PERMISSION_DENIED = '7';
 
 /** `drop` stops a commit on its way to Firestore. `lose` lets it through, and stops the answer. */
-export type CommitFate = 'pass' | 'drop' | 'lose';
+type CommitFate = 'pass' | 'drop' | 'lose';
 
 export interface RelayWatcher {
   onCommit?: (bytes: number, documents: number) => CommitFate | Promise<CommitFate>;

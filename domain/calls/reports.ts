@@ -26,7 +26,6 @@ export const rankedSchema = subjectSchema.extend(figures);
 export type Ranked = z.infer<typeof rankedSchema>;
 
 const moverSchema = rankedSchema.extend({ before: z.object(figures) });
-export type Mover = z.infer<typeof moverSchema>;
 
 const moversSchema = z.object({ rose: z.array(moverSchema), fell: z.array(moverSchema) });
 export type Movers = z.infer<typeof moversSchema>;

@@ -73,5 +73,3 @@ export function standingsOf(tally: Tally, { songIds, titles }: SongLabels, spell
     ),
   } satisfies Record<Ranking, () => Standing[]>;
 }
-
-export type Standings = ReturnType<typeof standingsOf>;

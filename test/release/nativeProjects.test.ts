@@ -19,7 +19,14 @@ afterAll(() => rmSync(copy, { recursive: true }));
 it('iOS explains Face ID, asks for nothing else and keeps the cache out of backups', () => {
   const plist = generated('ios/Songtally/Info.plist');
   expect(plist).toMatch(/NSFaceIDUsageDescription<\/key>\s*<string>Songtally uses Face ID/);
-  expect(plist.match(/NS\w+UsageDescription/g)).toEqual(['NSFaceIDUsageDescription']);
+  expect(plist.match(/NS\w+UsageDescription/g)).toEqual([
+    'NSFaceIDUsageDescription',
+    'NSLocalNetworkUsageDescription',
+  ]);
+  // The second is the development build's, and a build step takes it out of a release.
+  expect(generated('ios/Songtally.xcodeproj/project.pbxproj')).toContain(
+    'Strip Local Network Keys for Release',
+  );
   expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
 });
 
@@ -29,6 +36,7 @@ it('Android has only the permissions that the app uses, and no backup', () => {
     ...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g),
   ];
   expect(granted.map(([, name]) => name)).toEqual([
+    'ACCESS_NETWORK_STATE',
     'INTERNET',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
