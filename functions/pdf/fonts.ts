@@ -15,14 +15,19 @@ export type Weight = '400Regular' | '600SemiBold';
 
 /** A stretch of text that one font prints. */
 export interface Run {
-  font: Font;
+  /** Its file. Null for a character that is spelled out. */
+  font: string | null;
   text: string;
 }
 
 const openFont = memoize((file: string) => create(readFileSync(require.resolve(file))) as Font);
 
-const fontOf = (family: Family, weight: Weight) =>
-  openFont(`@expo-google-fonts/${PACKAGES[family]}/${weight}/${family}_${weight}.ttf`);
+const fileOf = (family: Family, weight: Weight) =>
+  `@expo-google-fonts/${PACKAGES[family]}/${weight}/${family}_${weight}.ttf`;
+
+/** Code points are set in a standard font, as shaping a name of 200 of them in Inter is slow. */
+export const inFontOf = (pdf: PDFKit.PDFDocument, { font }: Run, size: number) =>
+  font ? pdf.font(openFont(font), size) : pdf.font('Helvetica', size);
 
 /** The three languages draw the Han characters that they share differently, so the text's own goes first. */
 function familiesFor(text: string): Family[] {
@@ -40,14 +45,11 @@ const spellOut = (character: string, codePoint: number) =>
 
 /** One run for each character, in the first font that has it. One that no font has becomes its code point. */
 export function chooseFonts(text: string, weight: Weight): Run[] {
-  const families = familiesFor(text);
+  const files = familiesFor(text).map((family) => fileOf(family, weight));
   return [...text].map((character) => {
     const codePoint = character.codePointAt(0) ?? 0;
-    const family = families.find((name) => fontOf(name, weight).hasGlyphForCodePoint(codePoint));
-    return {
-      font: fontOf(family ?? 'Inter', weight),
-      text: family ? character : spellOut(character, codePoint),
-    };
+    const font = files.find((file) => openFont(file).hasGlyphForCodePoint(codePoint)) ?? null;
+    return { font, text: font ? character : spellOut(character, codePoint) };
   });
 }
 
