@@ -22,14 +22,13 @@ const REFUSALS = {
   empty: () => new Refusal('invalid', 'The file is empty.'),
 };
 
-/** What else the first bytes of an honest file can look like. Plain text looks like nothing. */
-const ALSO_DETECTED_AS: Record<string, (string | undefined)[]> = {
+/** What else the first bytes of an honest file can look like. */
+const ALSO_DETECTED_AS: Record<string, string[]> = {
   aac: ['m4a', 'mp4'],
   aiff: ['aif'],
   docx: ['zip'],
   m4a: ['mp4', '3gp'],
   ogg: ['oga', 'opus'],
-  txt: [undefined],
 };
 
 /** A part's label says where it belongs, so that a file can be checked without being read. */
@@ -48,8 +47,9 @@ export async function storeUploadPart(context: MemberContext, part: Part) {
   ) {
     throw new Refusal('invalid', `Send the file in parts of ${UPLOAD_PART_BYTES} bytes, numbered from 0.`);
   }
-  if (index === 0) {
-    const detected = (await fileTypeFromBuffer(bytes))?.ext;
+  // Text can start with anything: "I'm free" is how a QuickTime film starts.
+  if (index === 0 && extension !== 'txt') {
+    const detected = (await fileTypeFromBuffer(bytes))?.ext ?? '';
     if (detected !== extension && !ALSO_DETECTED_AS[extension]?.includes(detected)) {
       throw new Refusal('unsupported_file', `The file is named .${extension}, but holds something else.`);
     }

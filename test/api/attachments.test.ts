@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { uploadPart } from '../../domain/calls/files';
-import { LIMITS } from '../../domain/limits';
+import { uploadPart } from '@domain/calls/files';
+import { LIMITS } from '@domain/limits';
 import { entryBy, submitBy, upload, waveBytes } from '../support/registration';
 import { newMember } from '../support/society';
 
@@ -28,7 +28,6 @@ it.each([
   ['over 25 MB', { size: LIMITS.fileBytes + 1 }, 413, 'at most 25 MB'],
   ['of another type', { extension: 'exe' }, 400, 'must be one of MP3'],
   ['that is not what its name says', { extension: 'pdf' }, 400, 'holds something else'],
-  ['that is named as text', { extension: 'txt' }, 400, 'holds something else'],
   ['longer than it says', { size: 99 }, 400, 'in parts of'],
   ['with a part past its end', { index: 1 }, 400, 'in parts of'],
 ])('refuses a file %s at once', async (_, fields, status, cause) => {
@@ -38,6 +37,13 @@ it.each([
     status,
     expect.stringContaining(cause),
   ]);
+});
+
+it.each([
+  ['that start like another format', Buffer.from("I'm free tonight")],
+  ['in UTF-16', Buffer.from('\uFEFFWinter hours', 'utf16le')],
+])('takes lyrics %s', async (_, bytes) => {
+  expect((await upload(owner, randomUUID(), 'Lyrics.txt', bytes)).partIds).toHaveLength(1);
 });
 
 it("takes only a whole upload, in order, that is this member's and for this song", async () => {
