@@ -7,7 +7,7 @@ export interface Outlet {
   rateMicros: number;
 }
 
-export interface Station extends Outlet {
+interface Station extends Outlet {
   /** What is on air in each hour of the day. */
   schedule: Source[];
 }

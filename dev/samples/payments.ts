@@ -1,6 +1,6 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { difference, groupBy } from 'es-toolkit';
-import { dateOf, monthOf, shiftMonth, yearOf } from '@domain/calendar';
+import { dateOf, monthAt, monthNumber, yearOf } from '@domain/calendar';
 import { movePayment, schedulePayment } from '@domain/calls/office/payments';
 import type { PublishedStatement } from '@domain/calls/office/statements';
 import { grossOf, type PaymentMove } from '@domain/payments';
@@ -43,12 +43,15 @@ async function addPayment(
 }
 
 /**
- * A statement is paid a quarter after its issue, which puts a payment on every 1 January and so gives a
- * growth figure all year. Streams follow mid-quarter. Earlier years have one payment each, to load quickly.
+ * A statement is paid when the next quarter, half-year or year starts, as it covers one. That puts a payment on
+ * every 1 January, and so gives a growth figure all year. Streams follow mid-quarter. Earlier years have one
+ * payment each, to load quickly.
  */
-function dueDateOf({ ref, issuedOn }: PublishedStatement, today: string) {
-  const month = monthOf(issuedOn);
-  const dueDate = ref.endsWith(ONLINE_SUFFIX) ? `${shiftMonth(month, 4)}-15` : `${shiftMonth(month, 3)}-01`;
+function dueDateOf({ ref, periodStart, issuedOn }: PublishedStatement, today: string) {
+  const issued = monthNumber(issuedOn);
+  const months = issued - monthNumber(periodStart);
+  const due = issued - (issued % months) + months;
+  const dueDate = ref.endsWith(ONLINE_SUFFIX) ? `${monthAt(due + 1)}-15` : `${monthAt(due)}-01`;
   return yearOf(dueDate) < yearOf(today) - 1 ? `${yearOf(dueDate)}-12-15` : dueDate;
 }
 
@@ -88,5 +91,5 @@ async function payPublisher({ publisher: { statements }, today }: SampleSociety)
 }
 
 export async function addSamplePayments(society: SampleSociety) {
-  await Promise.all([payWriter(society), payCowriter(society), payPublisher(society)]);
+  for (const pay of [payWriter, payCowriter, payPublisher]) await pay(society);
 }

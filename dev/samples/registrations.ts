@@ -113,5 +113,6 @@ async function addAwards({ today, writer }: SampleSociety) {
 }
 
 export async function addSampleRegistrations(society: SampleSociety) {
-  await Promise.all([addSongInEachStatus(society), addAwards(society)]);
+  await addSongInEachStatus(society);
+  await addAwards(society);
 }

@@ -6,12 +6,21 @@ import { addLocalMember, type LocalMember } from '../backend/memberClient';
 import { importGenerated } from '../backend/publishing';
 import { SAMPLE_MEMBERS } from '../logins';
 import { publisherCatalogue, writerCatalogue } from './catalogues';
-import { publishHistory } from './statements';
+import { publishHistory, type History } from './statements';
 import type { Audience } from './usages';
 
 const SEED = 1973;
 
-type Market = Omit<Audience, 'songIds'> & { currency: string };
+type Market = Omit<Audience, 'songIds'> & Pick<History, 'currency' | 'monthsAStatement'>;
+
+const MARKETS = {
+  writer: [{ currency: 'EUR', monthsAStatement: 3, playsAMonth: 260, streamLinesAMonth: 240 }],
+  cowriter: [{ currency: 'EUR', monthsAStatement: 12, playsAMonth: 50, streamLinesAMonth: 40 }],
+  publisher: [
+    { currency: 'EUR', monthsAStatement: 6, playsAMonth: 400, streamLinesAMonth: 400 },
+    { currency: 'GBP', monthsAStatement: 12, playsAMonth: 60, streamLinesAMonth: 60, country: 'GB' },
+  ],
+} satisfies Record<string, Market[]>;
 
 const seededFaker = () => new Faker({ locale: [en, base], seed: SEED });
 
@@ -19,9 +28,10 @@ async function establish(member: LocalMember, today: string, works: ImportedWork
   const faker = seededFaker();
   const songs = sortBy(await importGenerated(member.email, works), ['workCode']);
   const statements = [];
-  for (const { currency, ...market } of markets) {
+  for (const { currency, monthsAStatement, ...market } of markets) {
     const audience = { ...market, songIds: songs.map(({ id }) => id) };
-    statements.push(...(await publishHistory(faker, { member: member.email, currency, audience, today })));
+    const history = { member: member.email, currency, audience, monthsAStatement, today };
+    statements.push(...(await publishHistory(faker, history)));
   }
   return { ...member, songs, statements };
 }
@@ -34,12 +44,6 @@ export async function foundSociety(today: string) {
     shares.some(({ name }) => name === SAMPLE_MEMBERS.cowriter.name),
   );
   const published = [...written, ...publisherCatalogue(faker, yearOf(today))];
-  const home = (playsAMonth: number, streamLinesAMonth: number) => ({
-    currency: 'EUR',
-    playsAMonth,
-    streamLinesAMonth,
-  });
-  const abroad = { currency: 'GBP', country: 'GB', playsAMonth: 60, streamLinesAMonth: 60 };
 
   // All join before any catalogue is imported, so that the shares find the members by their IPIs.
   const joined = {
@@ -47,13 +51,13 @@ export async function foundSociety(today: string) {
     cowriter: await addLocalMember(SAMPLE_MEMBERS.cowriter),
     publisher: await addLocalMember(SAMPLE_MEMBERS.publisher),
   };
-  const [writer, cowriter, publisher, newcomer] = await Promise.all([
-    establish(joined.writer, today, written, [home(260, 240)]),
-    establish(joined.cowriter, today, cowritten, [home(50, 40)]),
-    establish(joined.publisher, today, published, [home(700, 700), abroad]),
-    addLocalMember(SAMPLE_MEMBERS.newcomer),
-  ]);
-  return { today, writer, cowriter, publisher, newcomer };
+  await addLocalMember(SAMPLE_MEMBERS.newcomer);
+  return {
+    today,
+    writer: await establish(joined.writer, today, written, MARKETS.writer),
+    cowriter: await establish(joined.cowriter, today, cowritten, MARKETS.cowriter),
+    publisher: await establish(joined.publisher, today, published, MARKETS.publisher),
+  };
 }
 
 export type SampleSociety = Awaited<ReturnType<typeof foundSociety>>;
