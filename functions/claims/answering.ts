@@ -4,14 +4,11 @@ import type { answerClaim, listSocietyClaims } from '@domain/calls/office/claims
 import { notFound, Refusal } from '@domain/refusal';
 import type { OfficeContext } from '../http/callers';
 import { queueMail } from '../mail/queue';
-import { findMember, memberDocument, toMember } from '../members/member';
+import { findMember, readMember } from '../members/member';
 import { recordOf, stored } from '../storage/documents';
 import { recordAudit } from '../upkeep/audit';
 import { claimCollection, claimPage, type ClaimRecord } from './claim';
-import { claimAnsweredLetter } from './letter';
-
-const claimantOf = async (context: OfficeContext, { memberId }: ClaimRecord) =>
-  toMember(await context.readDocument(memberDocument(context, memberId)));
+import { claimAnsweredLetter } from './letters';
 
 export async function societyClaims(
   context: OfficeContext,
@@ -19,7 +16,10 @@ export async function societyClaims(
 ) {
   const memberId = member && (await findMember(context, member)).id;
   const { items, nextCursor } = await claimPage(context, { ...filter, memberId });
-  const named = items.map(async (claim) => ({ ...claim, member: (await claimantOf(context, claim)).email }));
+  const named = items.map(async (claim) => ({
+    ...claim,
+    member: (await readMember(context, claim.memberId)).email,
+  }));
   return { items: await Promise.all(named), nextCursor };
 }
 
@@ -31,7 +31,7 @@ export const giveAnswer = (
     const snapshot = await transaction.get(claimCollection(context).doc(id));
     if (!snapshot.exists) throw notFound('claim');
     const claim = recordOf<ClaimRecord>(snapshot);
-    const member = await claimantOf(context, claim);
+    const member = await readMember(context, claim.memberId);
     if (claim.status === status && claim.answer === answer) return { ...claim, member: member.email };
     if (claim.status !== 'open' && !replace)
       throw new Refusal(

@@ -1,12 +1,11 @@
 import { orderBy, pick } from 'es-toolkit';
-import { z } from 'zod';
 import { toRequest, type Received } from '@domain/calls/call';
 import { getDocumentFile, type listDocuments, type SongDocument } from '@domain/calls/documents';
 import { DOCUMENT_TITLES } from '@domain/consent';
-import { PAGE_SIZE } from '@domain/limits';
 import { notFound } from '@domain/refusal';
 import type { MemberContext } from '../http/callers';
-import { pageFrom, readCursor, writeCursor } from '../http/cursor';
+import { pageFrom } from '../http/cursor';
+import { pageOfQuery } from '../http/queryPage';
 import { recordOf } from '../storage/documents';
 import { documentCollection, rankOf, type DocumentRecord } from './document';
 import { waitingDocumentCount } from './waiting';
@@ -32,16 +31,14 @@ async function pageOfSong(context: MemberContext, songId: string, cursor?: strin
 }
 
 async function pageOfAll(context: MemberContext, cursor?: string) {
-  const ranked = documentCollection(context, context.member.id).orderBy('rank', 'desc');
-  // Signing moves a document down the list, where a reader who goes on would meet it twice.
-  const edition = String(await waitingDocumentCount(context, context.member.id));
-  const rest = cursor ? ranked.startAfter(readCursor(cursor, edition, z.string())) : ranked;
-  const records = (await rest.limit(PAGE_SIZE + 1).get()).docs.map(recordOf<DocumentRecord>);
-  const items = records.slice(0, PAGE_SIZE);
-  return {
-    items,
-    nextCursor: records.length > PAGE_SIZE ? writeCursor(edition, rankOf(items.at(-1)!)) : null,
-  };
+  const { docs, nextCursor } = await pageOfQuery(documentCollection(context, context.member.id), {
+    by: 'rank',
+    direction: 'desc',
+    // Signing moves a document down the list, where a reader who goes on would meet it twice.
+    edition: String(await waitingDocumentCount(context, context.member.id)),
+    cursor,
+  });
+  return { items: docs.map(recordOf<DocumentRecord>), nextCursor };
 }
 
 export async function documentList(

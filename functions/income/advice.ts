@@ -7,43 +7,49 @@ import { facts, heading } from '../pdf/blocks';
 import { renderPdf } from '../pdf/render';
 import { table } from '../pdf/table';
 import { addressee, grossToNet } from './sections';
-import { WORDING } from './wording';
+import { INCOME_WORDING } from './wording';
 
 /** One payment as a PDF. Its state says plainly where it has not been paid. */
 export async function paymentAdvice(context: MemberContext, input: { id: string }): Promise<FileAnswer> {
   const payment = await paymentDetail(context, input);
   const { ref, currency, paidAt, grossCents, adjustments } = payment;
   const { locale } = context.member;
-  const [words, formats] = [WORDING[locale], formatsFor(locale)];
+  const [wording, formats] = [INCOME_WORDING[locale], formatsFor(locale)];
 
   const blocks = [
     addressee(context),
-    heading(words.payment),
+    heading(wording.payment),
     facts([
-      [words.state, words[payment.state]],
-      [words.reason, payment.failureReason],
-      [words.due, formats.longDate(payment.dueDate)],
-      [words.paidOn, paidAt && formats.longDate(paidAt)],
+      [wording.state, wording[payment.state]],
+      [wording.reason, payment.failureReason],
+      [wording.due, formats.longDate(payment.dueDate)],
+      [wording.paidOn, paidAt && formats.longDate(paidAt)],
     ]),
     ...grossToNet(locale, currency, { grossCents, adjustments, netCents: payment.amountCents }),
-    heading(words.statements),
+    heading(wording.statements),
     table({
       columns: [
-        { title: words.statement, stretch: 1 },
-        { title: words.period, stretch: 1 },
-        { title: words.amount, isFigure: true },
+        { title: wording.statement, stretch: 1 },
+        { title: wording.period, stretch: 1 },
+        { title: wording.amount, isFigure: true },
       ],
       rows: payment.statements.map((statement) => [
         statement.ref,
         formats.period({ from: statement.periodStart, to: statement.periodEnd }),
         formats.money(statement.totalCents, currency),
       ]),
-      total: [words.grossRoyalties, '', formats.money(grossCents, currency)],
+      total: [wording.grossRoyalties, '', formats.money(grossCents, currency)],
     }),
   ];
   return {
     fileName: `songtally-payment_${kebabCase(ref)}.pdf`,
     contentType: 'application/pdf',
-    bytes: await renderPdf({ title: words.advice, subtitle: ref, locale, createdAt: context.now(), blocks }),
+    bytes: await renderPdf({
+      title: wording.advice,
+      subtitle: ref,
+      locale,
+      createdAt: context.now(),
+      blocks,
+    }),
   };
 }

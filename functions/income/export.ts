@@ -11,36 +11,36 @@ import { renderPdf } from '../pdf/render';
 import { table } from '../pdf/table';
 import { addressee, grossToNet } from './sections';
 import { incomeSummary } from './summary';
-import { WORDING } from './wording';
+import { INCOME_WORDING } from './wording';
 
 function paymentByPayment(locale: Locale, income: CurrencyIncome) {
-  const [words, formats] = [WORDING[locale], formatsFor(locale)];
+  const [wording, formats] = [INCOME_WORDING[locale], formatsFor(locale)];
   const figures = ({ grossCents, adjustments, netCents }: Breakdown) =>
     [grossCents, amountOf(adjustments), netCents].map((cents) => formats.money(cents, income.currency));
   return [
-    heading(`${words.paymentsIn} ${income.currency}`),
+    heading(`${wording.paymentsIn} ${income.currency}`),
     table({
       columns: [
-        { title: words.paidOn },
-        { title: words.payment, stretch: 1 },
-        ...[words.gross, words.adjustments, words.net].map((title) => ({ title, isFigure: true })),
+        { title: wording.paidOn },
+        { title: wording.payment, stretch: 1 },
+        ...[wording.gross, wording.adjustments, wording.net].map((title) => ({ title, isFigure: true })),
       ],
       rows: income.payments.map((payment) => [
         formats.date(payment.paidAt),
         payment.ref,
         ...figures(payment),
       ]),
-      total: [words.total, '', ...figures(income)],
+      total: [wording.total, '', ...figures(income)],
     }),
   ];
 }
 
 function incomePdf(context: MemberContext, income: Income) {
   const { locale } = context.member;
-  const words = WORDING[locale];
+  const wording = INCOME_WORDING[locale];
   const { currencies } = income;
   return renderPdf({
-    title: words.summary,
+    title: wording.summary,
     subtitle: formatsFor(locale).period(income),
     locale,
     createdAt: context.now(),
@@ -48,19 +48,19 @@ function incomePdf(context: MemberContext, income: Income) {
       addressee(context),
       ...currencies.flatMap((own) => grossToNet(locale, own.currency, own)),
       ...currencies.flatMap((own) => paymentByPayment(locale, own)),
-      currencies.length > 0 ? smallPrint(words.basis) : paragraph(words.nothingPaid),
+      currencies.length > 0 ? smallPrint(wording.basis) : paragraph(wording.nothingPaid),
     ],
   });
 }
 
 /** A row for each payment and one for each of its adjustments, so that every column adds up to its total. */
 function incomeCsv({ member }: MemberContext, { currencies }: Income) {
-  const words = WORDING[member.locale];
+  const wording = INCOME_WORDING[member.locale];
   const rows = currencies.flatMap((income) => {
     const { currency } = income;
     const decimal = (cents: number) => centsToDecimal(cents, currency);
     const rowsOf = (start: string[], { grossCents, adjustments, netCents }: Breakdown) => [
-      [...start, words.royalties, decimal(grossCents), '', decimal(netCents), currency],
+      [...start, wording.royalties, decimal(grossCents), '', decimal(netCents), currency],
       ...adjustments.map(({ reason, amountCents }) => [
         ...start,
         reason,
@@ -72,17 +72,17 @@ function incomeCsv({ member }: MemberContext, { currencies }: Income) {
     ];
     return [
       ...income.payments.flatMap((payment) => rowsOf([payment.paidAt, payment.ref], payment)),
-      ...rowsOf([words.total, ''], income),
+      ...rowsOf([wording.total, ''], income),
     ];
   });
   const columns = [
-    words.paidOn,
-    words.payment,
-    words.item,
-    words.gross,
-    words.adjustments,
-    words.net,
-    words.currency,
+    wording.paidOn,
+    wording.payment,
+    wording.item,
+    wording.gross,
+    wording.adjustments,
+    wording.net,
+    wording.currency,
   ];
   return Buffer.from(csvHeader(columns) + csvRows(rows));
 }

@@ -5,17 +5,17 @@ import { today } from '../backend';
 import type { MemberContext } from '../http/callers';
 import { facts, heading } from '../pdf/blocks';
 import { table } from '../pdf/table';
-import { WORDING } from './wording';
+import { INCOME_WORDING } from './wording';
 
 // What a payment advice and an income summary have in common.
 
 export function addressee(context: MemberContext) {
   const { locale, partyName, ipiNumber } = context.member;
-  const words = WORDING[locale];
+  const wording = INCOME_WORDING[locale];
   return facts([
-    [words.member, partyName],
-    [words.ipi, ipiNumber],
-    [words.issued, formatsFor(locale).longDate(today(context))],
+    [wording.member, partyName],
+    [wording.ipi, ipiNumber],
+    [wording.issued, formatsFor(locale).longDate(today(context))],
   ]);
 }
 
@@ -24,20 +24,20 @@ export function grossToNet(
   currency: string,
   { grossCents, adjustments, netCents }: Breakdown,
 ) {
-  const words = WORDING[locale];
+  const wording = INCOME_WORDING[locale];
   const money = (cents: number) => formatsFor(locale).money(cents, currency);
   return [
-    heading(`${words.amountsIn} ${currency}`),
+    heading(`${wording.amountsIn} ${currency}`),
     table({
       columns: [
-        { title: words.item, stretch: 1 },
-        { title: words.amount, isFigure: true },
+        { title: wording.item, stretch: 1 },
+        { title: wording.amount, isFigure: true },
       ],
       rows: [
-        [words.grossRoyalties, money(grossCents)],
+        [wording.grossRoyalties, money(grossCents)],
         ...adjustments.map(({ reason, amountCents }) => [reason, money(amountCents)]),
       ],
-      total: [words.net, money(netCents)],
+      total: [wording.net, money(netCents)],
     }),
   ];
 }

@@ -33,10 +33,8 @@ const en = {
   basis: 'Payments count on the day they were paid. Each currency stands alone: nothing is converted.',
 };
 
-export type Wording = typeof en;
-
 /** The words of the files that a member gives their accountant. */
-export const WORDING: Record<Locale, Wording> = {
+export const INCOME_WORDING: Record<Locale, typeof en> = {
   en,
   it: {
     advice: 'Avviso di pagamento',

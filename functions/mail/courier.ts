@@ -1,4 +1,4 @@
-export interface OutgoingMail {
+interface OutgoingMail {
   /** The same on every attempt, so that a mailbox can tell a repeat. */
   id: string;
   to: string;

@@ -14,7 +14,7 @@ export type Letter<Facts> = Record<
 
 export type PasswordLetter = Letter<{ link: string }>;
 
-type Recipient = Pick<Member, 'email' | 'displayName' | 'locale'>;
+type Recipient = Pick<Member, 'email' | 'displayName' | 'locale' | 'disabled'>;
 
 interface Posting<Facts> {
   to: Recipient;
@@ -53,6 +53,8 @@ function enqueue<Facts>(
   passwordOf: string | null,
 ) {
   const { to, letter, facts } = posting;
+  // Their mailbox may be the very reason that they are disabled.
+  if (to.disabled) return;
   const { subject, body } = letter[to.locale](facts, formatsFor(to.locale));
   const text = [GREETING[to.locale](tidyText(to.displayName)), body, 'Songtally'].join('\n\n');
   const queuedAt = services.now();

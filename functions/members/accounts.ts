@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
+import { FirebaseAuthError, type CreateRequest, type UserRecord } from 'firebase-admin/auth';
 import { Refusal } from '@domain/refusal';
 import type { Services } from '../backend';
 import { digestOf } from '../storage/digest';
@@ -53,6 +53,12 @@ export async function openAccount(services: Services, wanted: AddressWanted): Pr
   }
 }
 
+/** Firebase lets anyone delete their own account. Made again under its id, it is the same member's. */
+async function updateAccount({ auth }: Services, uid: string, changes: CreateRequest) {
+  const { users } = await auth.getUsers([{ uid }]);
+  await (users.length > 0 ? auth.updateUser(uid, changes) : auth.createUser({ ...changes, uid }));
+}
+
 /** Moves an account to an address, and shuts out whoever could get in under the old one. */
 export async function moveAccount(services: Services, accountId: string, wanted: AddressWanted) {
   const { email } = wanted;
@@ -60,14 +66,14 @@ export async function moveAccount(services: Services, accountId: string, wanted:
   if (holder && holder.uid !== accountId) await evict(services, holder, wanted);
   // A password cannot be taken away, only replaced by one that nobody knows. Its end meets any policy.
   const password = `${randomBytes(18).toString('base64url')}aA1!`;
-  await services.auth.updateUser(accountId, { email, password, emailVerified: false }).catch((error) => {
+  await updateAccount(services, accountId, { email, password, emailVerified: false }).catch((error) => {
     throw isAddressTaken(error) ? takenByMember(email) : error;
   });
   await services.auth.revokeRefreshTokens(accountId);
 }
 
 /** Disabling also ends the sign-ins, so that enabling does not bring them back. */
-export async function setAccountDisabled({ auth }: Services, accountId: string, disabled: boolean) {
-  await auth.updateUser(accountId, { disabled });
-  if (disabled) await auth.revokeRefreshTokens(accountId);
+export async function setAccountDisabled(services: Services, accountId: string, disabled: boolean) {
+  await updateAccount(services, accountId, { disabled });
+  if (disabled) await services.auth.revokeRefreshTokens(accountId);
 }

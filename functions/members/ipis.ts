@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '@domain/refusal';
-import type { Services } from '../backend';
+import type { Backend, Services } from '../backend';
 import { recordOf, stored, type Writer } from '../storage/documents';
 import { readMember, type Member } from './member';
 
@@ -8,10 +8,10 @@ import { readMember, type Member } from './member';
 
 const ipiDocument = ({ db }: Services, ipiNumber: string) => db.collection('ipis').doc(ipiNumber);
 
-export async function requireFreeIpi(services: Services, transaction: Transaction, ipiNumber: string) {
-  const snapshot = await transaction.get(ipiDocument(services, ipiNumber));
+export async function requireFreeIpi(backend: Backend, transaction: Transaction, ipiNumber: string) {
+  const snapshot = await transaction.get(ipiDocument(backend, ipiNumber));
   if (!snapshot.exists) return;
-  const holder = await readMember(services, recordOf<{ memberId: string }>(snapshot).memberId);
+  const holder = await readMember(backend, recordOf<{ memberId: string }>(snapshot).memberId);
   throw new Refusal('conflict', `The IPI ${ipiNumber} belongs to ${holder.email}.`);
 }
 

@@ -1,7 +1,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Account } from '@domain/calls/account';
 import { Refusal } from '@domain/refusal';
-import type { Services } from '../backend';
+import type { Backend, Services } from '../backend';
 import { recordOf } from '../storage/documents';
 
 /** Tells, in the one document that every request reads, whether anything remembered is still current. */
@@ -37,8 +37,8 @@ export const toMember = (snapshot: DocumentSnapshot): Member => ({
   id: snapshot.id,
 });
 
-export const readMember = async (services: Services, memberId: string) =>
-  toMember(await memberDocument(services, memberId).get());
+export const readMember = async (backend: Backend, memberId: string) =>
+  toMember(await backend.readDocument(memberDocument(backend, memberId)));
 
 /** Looks a member up as the back office names them: by e-mail address or IPI. */
 export async function memberKnownAs(services: Services, key: string): Promise<Member | undefined> {

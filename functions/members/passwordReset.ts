@@ -27,9 +27,7 @@ export async function mailPasswordLink(services: Services, { email }: Received<t
       throw new Refusal('too_often', 'Too many links were asked for. Try again in an hour.');
     }
     transaction.set(counter, stored({ times: [...recent, now().getTime()] }));
-    if (member && !member.disabled) {
-      queuePasswordMail(services, transaction, { to: member, letter: passwordResetLetter });
-    }
+    if (member) queuePasswordMail(services, transaction, { to: member, letter: passwordResetLetter });
   });
   return {};
 }

@@ -35,7 +35,8 @@ export async function moveOn(context: OfficeContext, order: Order) {
 
   return changeLedger<Answer<typeof movePayment>>(context, member.id, ({ payments }) => {
     const payment = payments.find((candidate) => candidate.ref === ref);
-    if (!payment) throw new Refusal('not_found', `${member.email} has no payment ${ref}.`);
+    if (!payment)
+      throw new Refusal('not_found', `${member.email} has no payment ${ref}, or it was cancelled.`);
     if (isRepeat(payment, order)) {
       return { answer: { ...registerEntry(context, member, payment), outcome: 'unchanged' } };
     }

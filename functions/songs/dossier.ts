@@ -1,13 +1,12 @@
 import { memoize } from 'es-toolkit';
 import { toRequest, type Received } from '@domain/calls/call';
-import { idSchema } from '@domain/calls/fields';
 import { getDossierDocument, type listSocietySongs, type SongDossier } from '@domain/calls/office/songs';
 import { songSchema } from '@domain/calls/songs';
-import { PAGE_SIZE } from '@domain/limits';
 import type { Backend } from '../backend';
 import { documentsOf } from '../documents/document';
 import { describeDocument } from '../documents/list';
-import { pageFrom, readCursor, writeCursor } from '../http/cursor';
+import { pageFrom } from '../http/cursor';
+import { pageOfQuery } from '../http/queryPage';
 import { findMember, readMember } from '../members/member';
 import { readRepertoire } from '../repertoire/snapshot';
 import { recordOf } from '../storage/documents';
@@ -37,10 +36,10 @@ async function pageOfMember(backend: Backend, memberKey: string, { status, curso
 }
 
 async function pageOfSociety(backend: Backend, { status = 'under_review', cursor }: Filter) {
-  const ordered = songCollection(backend).where('status', '==', status).orderBy('__name__').limit(PAGE_SIZE);
-  const { docs } = await (cursor ? ordered.startAfter(readCursor(cursor, status, idSchema)) : ordered).get();
-  const last = docs[PAGE_SIZE - 1];
-  return { items: docs.map(recordOf<SongRecord>), nextCursor: last ? writeCursor(status, last.id) : null };
+  const { docs, nextCursor } = await pageOfQuery(songCollection(backend).where('status', '==', status), {
+    cursor,
+  });
+  return { items: docs.map(recordOf<SongRecord>), nextCursor };
 }
 
 export async function societySongs(backend: Backend, filter: Filter) {
