@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { orderBy, without } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Received } from '@domain/calls/call';
 import {
@@ -14,7 +14,7 @@ import type { OfficeContext } from '../http/callers';
 import { auditOf } from '../songs/audit';
 import { changeSong } from '../songs/change';
 import { describeCertification } from '../songs/detail';
-import { existingSong, readSong, type SongRecord } from '../songs/song';
+import { existingSong, readSong, type CertificationRecord, type SongRecord } from '../songs/song';
 import { digestOf } from '../storage/digest';
 
 const CERTIFICATIONS_PER_SONG = 50;
@@ -25,22 +25,26 @@ interface Award {
   pdf: Buffer;
 }
 
-const idOf = ({ type, issuedAt, pdf }: Award) => digestOf(type, issuedAt, pdf);
-
-/** Stores the PDF, and gives the song with its certifications, the newest first. */
-export async function withCertification(
+/** Stores the PDF, which expires unless the song takes it up. The same award always gets the same id. */
+export async function storeCertification(
   backend: Backend,
-  song: SongRecord,
-  award: Award,
-): Promise<SongRecord> {
-  const { type, issuedAt, pdf } = award;
+  { ownerId, title }: SongRecord,
+  { type, issuedAt, pdf }: Award,
+): Promise<CertificationRecord> {
+  const partId = await writePart(backend, { ownerId, purpose: 'certification' }, pdf);
+  const file = { fileName: pdfName(type, title), size: pdf.length, partIds: [partId] };
+  return { id: digestOf(type, issuedAt, pdf), type, issuedAt, file };
+}
+
+/** The song with one more certification, the newest first. */
+export function withCertification(song: SongRecord, certification: CertificationRecord): SongRecord {
   if (song.certifications.length >= CERTIFICATIONS_PER_SONG) {
     throw new Refusal('too_large', `A song can have at most ${CERTIFICATIONS_PER_SONG} certifications.`);
   }
-  const partId = await writePart(backend, { ownerId: song.ownerId, purpose: 'certification' }, pdf);
-  const file = { fileName: pdfName(type, song.title), size: pdf.length, partIds: [partId] };
-  const certifications = [{ id: idOf(award), type, issuedAt, file }, ...song.certifications];
-  return { ...song, certifications: certifications.sort((a, b) => b.issuedAt.localeCompare(a.issuedAt)) };
+  return {
+    ...song,
+    certifications: orderBy([certification, ...song.certifications], ['issuedAt'], ['desc']),
+  };
 }
 
 export async function certify(
@@ -53,15 +57,16 @@ export async function certify(
   if ((await fileTypeFromBuffer(pdf))?.ext !== 'pdf')
     throw new Refusal('unsupported_file', 'The file is not a PDF.');
 
-  const award = { type, issuedAt, pdf };
-  const details = { id: idOf(award), type, issuedAt };
+  const found = existingSong(await readSong(context, songId));
+  const certification = await storeCertification(context, found, { type, issuedAt, pdf });
+  const { file, ...details } = certification;
   await changeSong(context, songId, async (standing) => {
     const song = existingSong(standing);
     if (song.status !== 'registered')
       throw new Refusal('conflict', `"${song.title}" is ${song.status}, not registered.`);
     if (song.certifications.some(({ id }) => id === details.id)) return { song };
     return {
-      song: await withCertification(context, song, award),
+      song: withCertification(song, certification),
       alongside: [await auditOf(context, 'certification add', song, details)],
     };
   });

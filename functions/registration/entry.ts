@@ -47,21 +47,23 @@ const releaseTags = ({ album, genre, releaseYear }: SongEntry) =>
     releaseYear !== null && { kind: 'year', value: String(releaseYear) },
   ]);
 
-/** The song with what its owner entered, once that has passed every rule. */
-export async function withEntry(
+/** What an entry gives its song, once its shares and tags have passed every rule. */
+export const enteredFields = async (context: MemberContext, entry: SongEntry) => ({
+  ...pick(entry, ['title', 'altTitle', 'durationSec', 'language', 'genre', 'attachment']),
+  isrcs: compact([entry.isrc]),
+  shares: await enteredShares(context, entry),
+  firstTags: checkedTags(context, entry.title, releaseTags(entry)),
+  enteredAt: context.now().toISOString(),
+});
+
+/** The song with these fields. A file that it does not have yet must be a whole upload. */
+export async function withEntered(
   context: MemberContext,
   song: SongRecord,
-  entry: SongEntry,
+  fields: Partial<SongRecord>,
 ): Promise<SongRecord> {
-  const { title, attachment } = entry;
+  const { attachment } = fields;
   if (attachment && !isEqual(attachment, song.attachment))
     await requireUploaded(context, song.id, attachment);
-  return {
-    ...song,
-    ...pick(entry, ['title', 'altTitle', 'durationSec', 'language', 'genre', 'attachment']),
-    isrcs: compact([entry.isrc]),
-    shares: await enteredShares(context, entry),
-    firstTags: checkedTags(context, title, releaseTags(entry)),
-    enteredAt: context.now().toISOString(),
-  };
+  return { ...song, ...fields };
 }

@@ -5,15 +5,15 @@ import type { approveSong, rejectSong } from '@domain/calls/office/songs';
 import { REGISTRATION_CERTIFICATE } from '@domain/calls/songs';
 import { Refusal } from '@domain/refusal';
 import { today } from '../backend';
-import { withCertification } from '../certifications/certify';
+import { storeCertification, withCertification } from '../certifications/certify';
 import { registrationCertificatePdf } from '../documents/pdf';
 import type { OfficeContext } from '../http/callers';
-import { memberDocument, readMember } from '../members/member';
+import { readMember } from '../members/member';
 import { auditOf } from '../songs/audit';
 import { changeSong } from '../songs/change';
 import { dossierOf } from '../songs/dossier';
-import { requireOwnIdentifiers } from '../songs/identities';
-import { existingSong, holdersOf, songCollection, toSong } from '../songs/song';
+import { readHolders, requireOwnIdentifiers } from '../songs/identities';
+import { existingSong, holdersOf, readSong, songCollection, toSong, type SongRecord } from '../songs/song';
 import { moveSong } from '../songs/timeline';
 import { registeredLetter, rejectedLetter } from './letters';
 import { mailTo } from './notify';
@@ -25,25 +25,29 @@ async function requireUnusedIswc(context: OfficeContext, transaction: Transactio
   if (twin) throw new Refusal('conflict', `${iswc} is already the ISWC of "${twin.title}" (${twin.id}).`);
 }
 
-export async function approve(context: OfficeContext, input: Received<typeof approveSong>) {
-  const approved = await changeSong(context, input.id, async (standing, transaction) => {
-    const moved = moveSong(context, existingSong(standing), 'registered');
-    const { iswc = null, workCode = moved.workCode } = input;
-    const song = { ...moved, iswc, workCode };
-    if (iswc) await requireUnusedIswc(context, transaction, iswc);
-    // Holds their repertoires still, so that two approvals at once cannot give out one code.
-    await transaction.getAll(...holdersOf(song).map((memberId) => memberDocument(context, memberId)));
-    await requireOwnIdentifiers(context, [song]);
+async function issueCertificate(context: OfficeContext, song: SongRecord) {
+  const { locale } = await readMember(context, song.ownerId);
+  const pdf = await registrationCertificatePdf(song, locale, context.now());
+  return storeCertification(context, song, { type: REGISTRATION_CERTIFICATE, issuedAt: today(context), pdf });
+}
 
-    const { locale } = await readMember(context, song.ownerId);
-    const pdf = await registrationCertificatePdf(song, locale, context.now());
+export async function approve(context: OfficeContext, input: Received<typeof approveSong>) {
+  const reviewed = existingSong(await readSong(context, input.id));
+  const { iswc = null, workCode = reviewed.workCode } = input;
+  const registered = (song: SongRecord) => ({ ...moveSong(context, song, 'registered'), iswc, workCode });
+  // Made before the song and its members are locked.
+  const certificate = await issueCertificate(context, registered(reviewed));
+
+  const approved = await changeSong(context, input.id, async (standing, transaction) => {
+    const song = registered(existingSong(standing));
+    if (song.enteredAt !== reviewed.enteredAt)
+      throw new Refusal('conflict', `"${song.title}" has just been submitted again. Review it afresh.`);
+    if (iswc) await requireUnusedIswc(context, transaction, iswc);
+    await requireOwnIdentifiers(context, [song], await readHolders(context, [song], transaction));
+
     const facts = { title: song.title, codes: compact([workCode, iswc]).join(', ') };
     return {
-      song: await withCertification(context, song, {
-        type: REGISTRATION_CERTIFICATE,
-        issuedAt: today(context),
-        pdf,
-      }),
+      song: withCertification(song, certificate),
       alongside: [
         await mailTo(context, holdersOf(song), registeredLetter, facts),
         await auditOf(context, 'song approve', song, { iswc, workCode }),

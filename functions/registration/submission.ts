@@ -12,7 +12,7 @@ import { blankSong, readSong, signersBesides, visibleSong, type SongRecord } fro
 import { moveSong, othersYetToSign, wasJustReminded, withEvent } from '../songs/timeline';
 import { digestOf } from '../storage/digest';
 import { keepPacks } from '../storage/packs';
-import { withEntry } from './entry';
+import { enteredFields, withEntered } from './entry';
 import { signatureWantedLetter, withdrawnLetter } from './letters';
 import { mailTo } from './notify';
 
@@ -36,7 +36,8 @@ const askForSignatures = (context: MemberContext, song: SongRecord, isReminder: 
 
 export async function declarationPreview(context: MemberContext, entry: SongEntry): Promise<FileAnswer> {
   const { id, locale = context.member.locale } = entry;
-  const song = await withEntry(context, ownOrNewSong(await readSong(context, id), context, id), entry);
+  const draft = ownOrNewSong(await readSong(context, id), context, id);
+  const song = { ...draft, ...(await enteredFields(context, entry)) };
   return {
     fileName: pdfName(DOCUMENT_TITLES.declaration[locale], song.title),
     contentType: 'application/pdf',
@@ -44,19 +45,33 @@ export async function declarationPreview(context: MemberContext, entry: SongEntr
   };
 }
 
-export function submit(
+export async function submit(
   context: MemberContext,
   { locale = context.member.locale, ...input }: Received<typeof submitSong>,
 ) {
   const name = context.member.partyName;
   const digest = digestOf(JSON.stringify(input));
+  const isRepeat = (song: SongRecord) => !isEditable(song.status) && song.submission?.digest === digest;
+  function submitted(song: SongRecord) {
+    const draft = song.status === 'rejected' ? moveSong(context, song, 'edited', { name }) : song;
+    return moveSong(context, draft, 'submitted', { name });
+  }
+
+  // The documents are made before the song is locked, and only once however often the transaction runs.
+  const found = ownOrNewSong(await readSong(context, input.id), context, input.id);
+  if (isRepeat(found)) return found;
+  const fields = await enteredFields(context, input);
+  const issued = await issueDocuments(
+    context,
+    { ...context.member, locale },
+    { ...submitted(found), ...fields },
+  );
+
   return changeSong(context, input.id, async (standing) => {
     const before = ownOrNewSong(standing, context, input.id);
-    if (!isEditable(before.status) && before.submission?.digest === digest) return { song: before };
+    if (isRepeat(before)) return { song: before };
 
-    const draft = before.status === 'rejected' ? moveSong(context, before, 'edited', { name }) : before;
-    const entered = await withEntry(context, moveSong(context, draft, 'submitted', { name }), input);
-    const issued = await issueDocuments(context, { ...context.member, locale }, entered);
+    const entered = await withEntered(context, submitted(before), fields);
     const issuedAt = entered.updatedAt;
     const signings = issued.signings.map((signing) =>
       signing.kind === 'declaration'
@@ -80,7 +95,7 @@ export function submit(
 export const edit = (context: MemberContext, entry: SongEntry) =>
   changeSong(context, entry.id, async (standing) => {
     const draft = moveSong(context, ownSong(standing, context), 'edited', { name: context.member.partyName });
-    return { song: await withEntry(context, draft, entry) };
+    return { song: await withEntered(context, draft, await enteredFields(context, entry)) };
   });
 
 export const withdraw = (context: MemberContext, { id }: { id: string }) =>

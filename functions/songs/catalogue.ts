@@ -1,13 +1,13 @@
 import type { Received } from '@domain/calls/call';
-import type { importWorks } from '@domain/calls/office/catalogue';
+import type { ImportedWork, importWorks } from '@domain/calls/office/catalogue';
 import type { OfficeContext } from '../http/callers';
-import { findMember } from '../members/member';
+import { findMember, type Member } from '../members/member';
 import { requireRoomForSongs } from '../repertoire/change';
 import { refreshSnapshot } from '../repertoire/snapshot';
 import { intoCommits } from '../storage/commits';
 import { recordAudit } from '../upkeep/audit';
 import { changeSongs } from './change';
-import { matchWorks, requireOwnIdentifiers } from './identities';
+import { matchWorks, readHolders, requireOwnIdentifiers } from './identities';
 import { workImporter } from './importedSong';
 import { holdersOf, readSong, type SongRecord } from './song';
 
@@ -20,44 +20,68 @@ function countOf(changes: readonly { before: SongRecord | null }[]) {
   return { added: changes.length - updated, updated };
 }
 
-/** Checks every work before it writes any. If it is stopped between commits, a repeat writes the rest. */
-export async function importCatalogue(context: OfficeContext, input: Received<typeof importWorks>) {
-  const member = await findMember(context, input.member);
-  const [works, importWork] = await Promise.all([
-    matchWorks(context, member, input.works),
-    workImporter(context, member, input.works),
+/** Checks every work, and gives those that would change a song. */
+async function planImport(context: OfficeContext, member: Member, works: ImportedWork[]) {
+  const [matches, importWork] = await Promise.all([
+    matchWorks(context, member, works),
+    workImporter(context, member, works),
   ]);
-  const planned = [...works].map(async ([id, work]) => {
-    const before = await readSong(context, id);
-    return { id, work, before, after: importWork(id, work, before) };
+  const planned = matches.map(async ({ id, work, isNew }) => {
+    const apply = (standing: SongRecord | null) => importWork(id, work, standing);
+    const before = isNew ? null : await readSong(context, id);
+    return { before, after: apply(before), apply };
   });
   const changes = (await Promise.all(planned)).filter(({ before, after }) => before !== after);
-  const outcome = { ...countOf(changes), unchanged: works.size - changes.length };
-  requireRoomForSongs(member.repertoire.listed + outcome.added);
-  await requireOwnIdentifiers(
-    context,
-    changes.map(({ after }) => after),
-  );
-  if (input.dryRun) return outcome;
+  const songs = changes.map(({ after }) => after);
+  requireRoomForSongs(member.repertoire.listed + countOf(changes).added);
+  if (songs.length > 0) await requireOwnIdentifiers(context, songs, await readHolders(context, songs));
+  return changes;
+}
+
+async function writeImport(
+  context: OfficeContext,
+  member: Member,
+  changes: Awaited<ReturnType<typeof planImport>>,
+) {
+  // The plan's checks hold for as long as the repertoire has only the revisions that this import gave it.
+  let { revision } = member.repertoire;
+  const isInDoubt = ({ id, repertoire }: Member) => id !== member.id || repertoire.revision !== revision;
 
   for (const commit of intoCommits(changes, ({ after }) => bytesWritten(after))) {
     const details = {
       ...countOf(commit),
-      firstWork: commit[0]!.work.workCode,
-      lastWork: commit.at(-1)!.work.workCode,
+      firstWork: commit[0]!.after.workCode,
+      lastWork: commit.at(-1)!.after.workCode,
     };
+    let hasWritten = false;
     await changeSongs(
       context,
-      commit.map(({ id }) => id),
-      (standing) => ({
-        songs: commit.map(({ id, work }, index) => importWork(id, work, standing[index] ?? null)),
-        alongside: [
-          (writer) => recordAudit(context, writer, { action: 'catalogue import', member, details }),
-        ],
-      }),
+      commit.map(({ after }) => after.id),
+      async (standing, transaction) => {
+        const songs = commit.map(({ apply }, index) => apply(standing[index] ?? null));
+        const holders = await readHolders(context, songs, transaction);
+        await requireOwnIdentifiers(context, songs, holders.filter(isInDoubt));
+        hasWritten = songs.some((song, index) => song !== standing[index]);
+        return {
+          songs,
+          alongside: [
+            (writer) => recordAudit(context, writer, { action: 'catalogue import', member, details }),
+          ],
+        };
+      },
       { moreFollows: true },
     );
+    if (hasWritten) revision++;
   }
-  await refreshSnapshot(context, member.id);
-  return outcome;
+}
+
+/** Checks every work before it writes any. If it is stopped between commits, a repeat writes the rest. */
+export async function importCatalogue(context: OfficeContext, input: Received<typeof importWorks>) {
+  const member = await findMember(context, input.member);
+  const changes = await planImport(context, member, input.works);
+  if (!input.dryRun) {
+    await writeImport(context, member, changes);
+    await refreshSnapshot(context, member.id);
+  }
+  return { ...countOf(changes), unchanged: input.works.length - changes.length };
 }

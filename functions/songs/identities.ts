@@ -1,4 +1,5 @@
-import { groupBy, pick } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { Received } from '@domain/calls/call';
 import {
   WORKS_PER_REQUEST,
@@ -10,7 +11,7 @@ import { identifierKey } from '@domain/identifiers';
 import { Refusal } from '@domain/refusal';
 import type { Backend } from '../backend';
 import { pageFrom } from '../http/cursor';
-import { findMember, readMember, type Member } from '../members/member';
+import { findMember, memberDocument, toMember, type Member } from '../members/member';
 import { readRepertoire } from '../repertoire/snapshot';
 import { digestOf } from '../storage/digest';
 import { holdersOf, type SongRecord } from './song';
@@ -26,7 +27,7 @@ export async function workIdentities(backend: Backend, { member, cursor }: Recei
   return pageFrom(works, ({ id }) => id, cursor, WORKS_PER_REQUEST);
 }
 
-/** The works by song id: that of the member's song with the same code or else ISWC, or a new one. */
+/** Each work with its song's id: that of the member's song with the same code or else ISWC, or a new one. */
 export async function matchWorks(backend: Backend, member: Member, works: readonly ImportedWork[]) {
   const known = await identitiesOf(backend, member);
   const taken = new Set(known.map(({ id }) => id));
@@ -50,7 +51,7 @@ export async function matchWorks(backend: Backend, member: Member, works: readon
       );
     matched.set(id, work);
   }
-  return matched;
+  return [...matched].map(([id, work]) => ({ id, work, isNew: !taken.has(id) }));
 }
 
 function requireDistinct(member: Member, works: readonly WorkIdentity[]) {
@@ -70,13 +71,22 @@ function requireDistinct(member: Member, works: readonly WorkIdentity[]) {
   }
 }
 
+/** The members who have any of these songs. In a transaction, their repertoires then hold still. */
+export async function readHolders(backend: Backend, songs: readonly SongRecord[], transaction?: Transaction) {
+  const references = uniq(songs.flatMap(holdersOf)).map((memberId) => memberDocument(backend, memberId));
+  return (await (transaction ?? backend.db).getAll(...references)).map(toMember);
+}
+
 /** A work code or an ISWC must name one song in each repertoire, or a statement's money could go astray. */
-export async function requireOwnIdentifiers(backend: Backend, songs: readonly SongRecord[]) {
+export async function requireOwnIdentifiers(
+  backend: Backend,
+  songs: readonly SongRecord[],
+  holders: readonly Member[],
+) {
   const changing = new Set(songs.map(({ id }) => id));
-  const sides = songs.flatMap((song) => holdersOf(song).map((memberId) => ({ memberId, song })));
-  for (const [memberId, own] of Object.entries(groupBy(sides, (side) => side.memberId))) {
-    const member = await readMember(backend, memberId);
+  const checks = holders.map(async (member) => {
     const others = (await identitiesOf(backend, member)).filter(({ id }) => !changing.has(id));
-    requireDistinct(member, [...others, ...own.map(({ song }) => song)]);
-  }
+    requireDistinct(member, [...others, ...songs.filter((song) => holdersOf(song).includes(member.id))]);
+  });
+  await Promise.all(checks);
 }
