@@ -1,8 +1,8 @@
-import { importWorks } from '../../domain/calls/office/catalogue';
-import { approveSong, removeImportedSong } from '../../domain/calls/office/songs';
-import { verifyMember } from '../../domain/calls/office/upkeep';
-import { readTagLabel } from '../../domain/tags';
+import { importWorks } from '@domain/calls/office/catalogue';
+import { approveSong, removeImportedSong } from '@domain/calls/office/songs';
+import { readTagLabel } from '@domain/tags';
 import { freshIpi } from '../support/identifiers';
+import { differencesOf } from '../support/records';
 import { songUnderReview } from '../support/registration';
 import { importSongs, newMember, office, publishLines } from '../support/society';
 
@@ -44,7 +44,7 @@ it("updates by code or else ISWC, and keeps what the file leaves out and the mem
     { workCode: 'A1', iswc: null },
     { id, workCode: 'B1', durationSec: 200, tags: ['album:New', 'genre:Jazz'].map(readTagLabel) },
   ]);
-  expect((await office.send(verifyMember, { member: member.email })).differences).toEqual([]);
+  expect(await differencesOf(member)).toEqual([]);
 });
 
 it('refuses a faulty work by name, and writes none of the others', async () => {
@@ -60,6 +60,11 @@ it('refuses a faulty work by name, and writes none of the others', async () => {
   for (const [faulty, message] of faults)
     await expect(load([work('A', { iswc: ISWC }), faulty])).rejects.toThrow(message);
   expect(await member.all('/songs')).toEqual([]);
+});
+
+it('gives an ISWC to one song where two imports bring it at once', async () => {
+  await Promise.allSettled(['A', 'B'].map((code) => load([work(code, { iswc: ISWC })])));
+  expect(await member.all('/songs')).toMatchObject([{ iswc: ISWC }]);
 });
 
 it('knows a member by IPI, without giving them the song', async () => {

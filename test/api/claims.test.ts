@@ -2,10 +2,10 @@ import { range } from 'es-toolkit';
 import { dateOf, twoDigits } from '@domain/calendar';
 import { fileClaim, listMatchingPlays } from '@domain/calls/claims';
 import { answerClaim, listSocietyClaims } from '@domain/calls/office/claims';
-import { listAudit } from '@domain/calls/office/upkeep';
 import { OPEN_CLAIMS_PER_MEMBER } from '@domain/claims';
 import { officeJson } from '../support/commandLine';
-import { mailsTo, mailTo } from '../support/mail';
+import { mailTo } from '../support/mail';
+import { auditOf, mailsAbout } from '../support/records';
 import { importSongs, newMember, office, publishLines } from '../support/society';
 
 const ACCEPTED = { status: 'accepted', answer: 'It will be in your next statement.' };
@@ -118,12 +118,8 @@ test('a play that cannot have happened is refused by its field', async () => {
 test('an answer is shown, mailed and audited once, and changes only where it is replaced', async () => {
   const { member, claim } = await claimant();
   const { id } = await claim();
-  const answers = async () =>
-    (await mailsTo(member.email)).filter(({ subject }) => subject.includes('Night Drive'));
-  const audited = async () =>
-    (await office.list(listAudit, { member: member.email })).filter(
-      ({ action }) => action === 'claim answer',
-    );
+  const answers = () => mailsAbout(member, 'Night Drive');
+  const audited = () => auditOf(member, 'claim answer');
 
   await Promise.all([1, 2].map(() => office.send(answerClaim, { id, ...ACCEPTED })));
   const declined = { id, status: 'declined', answer: 'It was a cover of another song.' };

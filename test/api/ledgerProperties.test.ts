@@ -1,9 +1,9 @@
 import { groupBy, pick, range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { dateOf, monthPeriod, overlapOf, quarterPeriod, yearOf, yearPeriod } from '../../domain/calendar';
-import { withdrawStatement } from '../../domain/calls/office/statements';
-import { verifyMember } from '../../domain/calls/office/upkeep';
+import { dateOf, monthPeriod, overlapOf, quarterPeriod, yearOf, yearPeriod } from '@domain/calendar';
+import { withdrawStatement } from '@domain/calls/office/statements';
+import { verifyMember } from '@domain/calls/office/upkeep';
 import { centsOf, queryOf, selectLines, sumOf, totalsOf } from '../support/plainLedger';
 import { importSongs, newMember, office, publishLines } from '../support/society';
 

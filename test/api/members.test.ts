@@ -1,19 +1,18 @@
 import { range } from 'es-toolkit';
 import { addMember, listMembers, updateMember } from '@domain/calls/office/members';
-import { listAudit } from '@domain/calls/office/upkeep';
 import { localAuth } from '../../dev/backend/deployment';
 import { API_URL } from '../../dev/local';
 import { SAMPLE_OPERATOR } from '../../dev/logins';
 import { choosePassword, freshEmail, signUp, tokenFor } from '../support/accounts';
 import { freshIpi } from '../support/identifiers';
 import { linkIn, mailsTo, mailTo } from '../support/mail';
+import { auditOf } from '../support/records';
 import { http, newMember, office } from '../support/society';
 
 const add = (details) =>
   office.send(addMember, { email: freshEmail(), name: 'Test Writer', role: 'author', ...details });
 const update = ({ email }, changes) => office.send(updateMember, { member: email, ...changes });
 const accountWith = (token) => http('GET', `${API_URL}/me`, token);
-const auditOf = async ({ email }) => (await office.send(listAudit, { member: email })).items;
 const outcomesOf = async (calls) =>
   (await Promise.allSettled(calls)).map(({ value, reason }) => value?.outcome ?? reason.code).sort();
 
@@ -87,6 +86,15 @@ describe('updating a member', () => {
     });
     expect((await auditOf({ email }))[0].details).toEqual({ email, was: { email: member.email } });
     expect((await add({ email: member.email })).id).not.toBe(member.id);
+  });
+
+  test('to the address that they have lets them in again after they deleted their own account', async () => {
+    const { id, email } = await add();
+    await (await localAuth()).deleteUser(id);
+    await update({ email }, { email });
+
+    await choosePassword(linkIn(await mailTo(email, 'Your new Songtally address')), 'back-again');
+    expect((await accountWith(await tokenFor(email, 'back-again'))).body.id).toBe(id);
   });
 
   test("refuses another's address or IPI, and changes nothing", async () => {

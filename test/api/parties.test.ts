@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { updateMember } from '../../domain/calls/office/members';
+import { updateMember } from '@domain/calls/office/members';
 import { freshIpi } from '../support/identifiers';
-import { entryBy, submitBy } from '../support/registration';
+import { entryBy, signFor, submitBy } from '../support/registration';
 import { newMember, office } from '../support/society';
 
 const freshWord = () => `x${randomUUID().slice(0, 8)}`;
@@ -34,10 +34,7 @@ it("finds a member by their name's words or their IPI, and shows no e-mail addre
 it('keeps a non-member to the member who entered them', async () => {
   const [owner, cowriter] = await Promise.all([newMember(), newMember()]);
   const name = freshWord();
-  await submitBy([owner, cowriter, { name }]);
-  await cowriter.call('POST', `/documents/${(await cowriter.all('/documents'))[0].id}/sign`, {
-    typedName: 'C',
-  });
+  await signFor(cowriter, await submitBy([owner, cowriter, { name }]));
   const [guest] = await search(owner, name);
 
   expect(await search(cowriter, name)).toEqual([]);

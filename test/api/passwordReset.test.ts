@@ -1,7 +1,8 @@
 import { updateMember } from '@domain/calls/office/members';
 import { API_URL } from '../../dev/local';
 import { choosePassword, freshEmail, signUp, tokenFor } from '../support/accounts';
-import { linkIn, mailsTo, mailTo } from '../support/mail';
+import { linkIn, mailTo } from '../support/mail';
+import { mailsAbout } from '../support/records';
 import { http, newMember, office } from '../support/society';
 
 const SUBJECT = 'Reset your Songtally password';
@@ -16,7 +17,7 @@ const askFourTimes = async (email) => [
   await ask(email),
   await ask(email),
 ];
-const linksTo = async (email) => (await mailsTo(email)).filter(({ subject }) => subject === SUBJECT);
+const linksTo = (email) => mailsAbout({ email }, SUBJECT);
 
 test('a mailed link replaces a forgotten password', async () => {
   const { email, password } = await newMember();

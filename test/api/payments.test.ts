@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { range, sumBy } from 'es-toolkit';
 import { LAST_YEAR, memberWithStatements, move, schedule, settle, THIS_YEAR } from '../support/payments';
+import { submitBy } from '../support/registration';
 import { importSongs, newMember, publishLines } from '../support/society';
 
 const january = (cents) => [cents, ...Array(11).fill(0)];
@@ -170,15 +170,6 @@ test("no call gives one member another's payment or statement", async () => {
 test("the dashboard counts a document at once, although nothing else of the member's has changed", async () => {
   const [owner, cowriter] = await Promise.all([newMember(), newMember()]);
   expect((await cowriter.get('/dashboard')).waitingDocumentCount).toBe(0);
-  const shares = [owner, cowriter].map(({ partyId }) => ({ partyId, role: 'author', percent: 50 }));
-  const song = {
-    id: randomUUID(),
-    title: 'Duet',
-    durationSec: 205,
-    language: 'en',
-    shares,
-    typedName: 'Owner',
-  };
-  await owner.call('POST', '/songs', song);
+  await submitBy([owner, cowriter]);
   expect((await cowriter.get('/dashboard')).waitingDocumentCount).toBe(1);
 });

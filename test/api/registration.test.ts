@@ -1,11 +1,12 @@
 import { createHash, randomInt } from 'node:crypto';
 import { omit, range } from 'es-toolkit';
-import { approveSong, rejectSong } from '../../domain/calls/office/songs';
-import { CONSENT } from '../../domain/consent';
-import { readIswc } from '../../domain/identifiers';
+import { approveSong, rejectSong } from '@domain/calls/office/songs';
+import { CONSENT } from '@domain/consent';
+import { readIswc } from '@domain/identifiers';
 import { freshIpi } from '../support/identifiers';
-import { mailsTo, mailTo } from '../support/mail';
+import { mailTo } from '../support/mail';
 import { pdfText } from '../support/pdf';
+import { mailsAbout } from '../support/records';
 import { entryBy, sharesOf, signFor, songUnderReview, submitBy, waitingId } from '../support/registration';
 import { importSongs, newMember, office } from '../support/society';
 
@@ -60,9 +61,7 @@ describe('submitting', () => {
     expect(answers[0].body).toEqual(answers[1].body);
     expect((await owner.call('POST', '/songs', { ...entry, title: 'Other' })).status).toBe(409);
     expect(await documentsOf(cowriter)).toHaveLength(1);
-    expect(
-      (await mailsTo(cowriter.email)).filter(({ subject }) => subject.includes(entry.title)),
-    ).toHaveLength(1);
+    expect(await mailsAbout(cowriter, entry.title)).toHaveLength(1);
   });
 
   it('applies every rule again', async () => {
@@ -144,9 +143,7 @@ describe('signing', () => {
     const { id } = await submitBy([owner, cowriter]);
     expect((await owner.call('POST', `/songs/${id}/remind`)).body.can.remind).toBe(false);
     expect((await owner.call('POST', `/songs/${id}/remind`)).status).toBe(429);
-    expect(
-      (await mailsTo(cowriter.email)).filter(({ subject }) => subject.includes('fehlt noch')),
-    ).toHaveLength(1);
+    expect(await mailsAbout(cowriter, 'fehlt noch')).toHaveLength(1);
   });
 });
 

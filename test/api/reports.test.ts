@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { dateOf, quarterOf, yearBefore } from '../../domain/calendar';
+import { dateOf, quarterOf, yearBefore } from '@domain/calendar';
 import { importSongs, memberWithSong, newMember, publishLines } from '../support/society';
 
 const TODAY = dateOf(new Date());

@@ -1,6 +1,6 @@
-import { declineDocument, signDocument } from '../../domain/calls/documents';
-import { approveSong, rejectSong } from '../../domain/calls/office/songs';
-import { editSong, remindSigners, submitSong, withdrawSong } from '../../domain/calls/registration';
+import { declineDocument, signDocument } from '@domain/calls/documents';
+import { approveSong, rejectSong } from '@domain/calls/office/songs';
+import { editSong, remindSigners, submitSong, withdrawSong } from '@domain/calls/registration';
 import { entryBy, signFor, submitBy, waitingId } from '../support/registration';
 import { newMember, office } from '../support/society';
 

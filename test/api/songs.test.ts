@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { readTagLabel, tagLabel } from '../../domain/tags';
+import { readTagLabel, tagLabel } from '@domain/tags';
 import { submitBy } from '../support/registration';
 import { importSongs, newMember, publishLines } from '../support/society';
 

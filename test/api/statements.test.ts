@@ -1,13 +1,12 @@
 import { range } from 'es-toolkit';
-import { toPart } from '../../dev/backend/publishing';
 import {
   listStatements,
   publishStatement,
   uploadStatementPart,
   withdrawStatement,
-} from '../../domain/calls/office/statements';
-import { listAudit } from '../../domain/calls/office/upkeep';
-import { mailsTo } from '../support/mail';
+} from '@domain/calls/office/statements';
+import { toPart } from '../../dev/backend/publishing';
+import { auditOf, mailsAbout } from '../support/records';
 import { memberWithSong, office, publishLines, usageLine } from '../support/society';
 
 let member;
@@ -39,7 +38,7 @@ it('takes a repeat, in any order and letter case, as no change', async () => {
     issuedOn: '2025-04-01',
   });
   expect(await amounts()).toHaveLength(2);
-  expect((await mailsTo(member.email)).filter((mail) => mail.subject === 'New statement Q1')).toHaveLength(1);
+  expect(await mailsAbout(member, 'statement Q1')).toHaveLength(1);
 });
 
 it('refuses the same lines under a second reference', async () => {
@@ -68,7 +67,7 @@ it('withdraws a statement from the member and from its distribution, and records
 
   expect(await amounts()).toEqual([]);
   expect(await office.list(listStatements, { ref: member.id })).toEqual([]);
-  expect((await office.list(listAudit, { member: member.email })).slice(0, 2)).toMatchObject([
+  expect(await auditOf(member, 'statement')).toMatchObject([
     { action: 'statement withdraw', operator: 'operator@songtally.test', details: { totalCents: 500 } },
     { action: 'statement publish' },
   ]);

@@ -1,8 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
+import { publishStatement, uploadStatementPart } from '@domain/calls/office/statements';
+import { prune } from '@domain/calls/office/upkeep';
 import { localAdminApp } from '../../dev/backend/deployment';
 import { toPart } from '../../dev/backend/publishing';
-import { publishStatement, uploadStatementPart } from '../../domain/calls/office/statements';
-import { prune, verifyMember } from '../../domain/calls/office/upkeep';
+import { differencesOf } from '../support/records';
 import { memberWithSong, office, publishLines, usageLine } from '../support/society';
 
 const DAY_MS = 86_400_000;
@@ -13,9 +14,6 @@ async function packsOf(member) {
 }
 
 const playOf = (member, micros) => ({ songId: member.songId, playedAt: '2020-03-04', micros });
-
-const differencesOf = async (member) =>
-  (await office.send(verifyMember, { member: member.email })).differences;
 
 it.each([
   ['summary-2020', /Statement Q1: broadcast-summary-2020 does not agree/],

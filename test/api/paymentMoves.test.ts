@@ -1,8 +1,10 @@
 import { range } from 'es-toolkit';
+import { updateMember } from '@domain/calls/office/members';
 import { withdrawStatement } from '@domain/calls/office/statements';
-import { listAudit, verifyMember } from '@domain/calls/office/upkeep';
-import { mailsTo, mailTo } from '../support/mail';
+import { verifyMember } from '@domain/calls/office/upkeep';
+import { mailTo } from '../support/mail';
 import { memberWithStatements, move, schedule, settle } from '../support/payments';
+import { auditOf, differencesOf, mailsAbout } from '../support/records';
 import { office, publishLines } from '../support/society';
 
 const TAX = { reason: 'Withholding tax', amountCents: -1500 };
@@ -53,14 +55,20 @@ test('a repeat changes nothing, and is neither mailed nor audited again', async 
   expect((await schedule(member, 'P', ['A'], { dueDate: '2021-04-06' })).outcome).toBe('unchanged');
   expect(await move(member, 'P', 'pay')).toMatchObject({ outcome: 'unchanged', paidAt: '2021-04-06' });
 
-  const mails = (await mailsTo(member.email)).filter(({ subject }) => subject.includes('Zahlung'));
+  const mails = await mailsAbout(member, 'Zahlung');
   expect(mails).toMatchObject([{ text: expect.stringMatching(/6\. April 2021 .* 1\.200,00\s€/) }]);
-  const { items } = await office.send(listAudit, { member: member.email });
-  expect(items.map(({ action }) => action).filter((action) => action.startsWith('payment'))).toEqual([
+  expect((await auditOf(member, 'payment')).map(({ action }) => action)).toEqual([
     'payment pay',
     'payment process',
     'payment schedule',
   ]);
+});
+
+test('a disabled member is paid, but their amounts are not mailed', async () => {
+  const member = await memberWithStatements({ A: 100 });
+  await office.send(updateMember, { member: member.email, disabled: true });
+  expect((await settle(member, 'P', ['A'], { on: '2021-04-06' })).state).toBe('paid');
+  expect(await mailsAbout(member, 'Payment')).toEqual([]);
 });
 
 test('a payment that would be wrong is refused with its cause', async () => {
@@ -89,6 +97,7 @@ test('a scheduled payment can be replaced or cancelled, which lets its statement
   expect(await schedule(member, 'P', ['B'])).toMatchObject({ id, outcome: 'replaced', amountCents: 1500 });
   await withdraw('A');
   expect((await move(member, 'P', 'cancel')).outcome).toBe('cancelled');
+  await expectRefusal(member, () => move(member, 'P', 'cancel'), 'not_found', 'it was cancelled');
   expect(await member.get('/payments')).toMatchObject({
     items: [],
     next: null,
@@ -123,7 +132,7 @@ test('a failed payment is mailed, and keeps its figures when its statements move
       { ref: 'B', totalCents: 1500, paymentId: null, isWithdrawn: true },
     ],
   });
-  expect((await office.send(verifyMember, { member: member.email })).differences).toEqual([]);
+  expect(await differencesOf(member)).toEqual([]);
 });
 
 test('one statement scheduled twice at once is paid once, and another payment beside it is not lost', async () => {
