@@ -1,6 +1,5 @@
 import { getDashboard, type Dashboard } from '@domain/calls/dashboard';
 import { today } from '../backend';
-import { waitingDocumentCount } from '../documents/waiting';
 import type { MemberContext } from '../http/callers';
 import { rememberAnswer } from '../http/remembered';
 import { route } from '../http/route';
@@ -22,13 +21,10 @@ async function workOutFigures(context: MemberContext) {
   return { nextPayment: next, ...balance, ...topSongs, latestUsages: latest.items, songCount };
 }
 
-/** Documents change without the ledger or the repertoire, so they are counted afresh each time. */
+/** Documents change without the ledger or the repertoire, so their count is not remembered. */
 async function dashboard(context: MemberContext): Promise<Dashboard> {
-  const [figures, waiting] = await Promise.all([
-    rememberAnswer(context, getDashboard.path, () => workOutFigures(context)),
-    waitingDocumentCount(context, context.member.id),
-  ]);
-  return { ...figures, waitingDocumentCount: waiting };
+  const figures = await rememberAnswer(context, getDashboard.path, () => workOutFigures(context));
+  return { ...figures, waitingDocumentCount: context.member.waitingDocuments };
 }
 
 export const dashboardRoutes = [route(getDashboard, dashboard)];

@@ -1,4 +1,5 @@
-import { differenceBy, differenceWith, isEqual } from 'es-toolkit';
+import { differenceBy, differenceWith, isEqual, xor } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { SongDocument } from '@domain/calls/documents';
 import type { Services } from '../backend';
 import { memberDocument } from '../members/member';
@@ -30,6 +31,10 @@ export function documentsOf(song: SongRecord | null): DocumentRecord[] {
 export const rankOf = ({ state, issuedAt, documentId }: DocumentRecord) =>
   `${Number(state === 'awaiting_user')} ${issuedAt} ${documentId}`;
 
+/** A song has at most one waiting document for a member, as its declaration is issued signed. */
+const awaitedMembers = (records: DocumentRecord[]) =>
+  records.flatMap(({ state, memberId }) => (state === 'awaiting_user' ? memberId : []));
+
 /** Brings members' documents into line with a song. Those of a submission that has ended become void. */
 export function writeDocuments(
   services: Services,
@@ -45,5 +50,10 @@ export function writeDocuments(
   for (const record of [...voided, ...differenceWith(has, had, isEqual)]) {
     const reference = documentCollection(services, record.memberId).doc(record.documentId);
     writer.set(reference, stored({ ...record, rank: rankOf(record) }));
+  }
+  const awaited = awaitedMembers(has);
+  for (const memberId of xor(awaitedMembers(had), awaited)) {
+    const waitingDocuments = FieldValue.increment(awaited.includes(memberId) ? 1 : -1);
+    writer.update(memberDocument(services, memberId), { waitingDocuments });
   }
 }

@@ -8,7 +8,6 @@ import { pageFrom } from '../http/cursor';
 import { pageOfQuery } from '../http/queryPage';
 import { recordOf } from '../storage/documents';
 import { documentCollection, rankOf, type DocumentRecord } from './document';
-import { waitingDocumentCount } from './waiting';
 
 export const describeDocument = (record: DocumentRecord): SongDocument => ({
   id: record.documentId,
@@ -35,7 +34,7 @@ async function pageOfAll(context: MemberContext, cursor?: string) {
     by: 'rank',
     direction: 'desc',
     // Signing moves a document down the list, where a reader who goes on would meet it twice.
-    edition: String(await waitingDocumentCount(context, context.member.id)),
+    edition: String(context.member.waitingDocuments),
     cursor,
   });
   return { items: docs.map(recordOf<DocumentRecord>), nextCursor };

@@ -20,11 +20,14 @@ export interface Member extends Account {
   /** The pack that holds the member's current ledger. */
   ledgerId: string | null;
   repertoire: RepertoireHead;
+  /** How many documents wait for their signature. */
+  waitingDocuments: number;
 }
 
 export const NO_RIGHTS_DATA = {
   ledgerId: null,
   repertoire: { revision: 0, rows: 0, listed: 0, snapshot: null },
+  waitingDocuments: 0,
 } satisfies Partial<Member>;
 
 export const memberCollection = ({ db }: Services) => db.collection('users');

@@ -11,10 +11,17 @@ import { accountUnder, moveAccount, setAccountDisabled } from './accounts';
 import { describeMember } from './directory';
 import { holdIpi, requireFreeIpi } from './ipis';
 import { newAddressLetter } from './letters';
-import { findMember, memberDocument, memberKnownAs, toMember, type Member } from './member';
+import {
+  findMember,
+  memberDocument,
+  memberKnownAs,
+  toMember,
+  type Member,
+  type NO_RIGHTS_DATA,
+} from './member';
 
 type Revision = Received<typeof updateMember>;
-type Changes = Partial<Omit<Member, 'id' | 'partyId' | 'ledgerId' | 'repertoire'>>;
+type Changes = Partial<Omit<Member, 'id' | 'partyId' | keyof typeof NO_RIGHTS_DATA>>;
 
 function changesTo(member: Member, { email, name, role, ipiNumber, locale, disabled }: Revision): Changes {
   // A display name that the member chose is theirs to keep.

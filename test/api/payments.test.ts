@@ -1,6 +1,6 @@
 import { range, sumBy } from 'es-toolkit';
 import { LAST_YEAR, memberWithStatements, move, schedule, settle, THIS_YEAR } from '../support/payments';
-import { submitBy } from '../support/registration';
+import { signFor, submitBy } from '../support/registration';
 import { importSongs, newMember, publishLines } from '../support/society';
 
 const january = (cents) => [cents, ...Array(11).fill(0)];
@@ -167,9 +167,16 @@ test("no call gives one member another's payment or statement", async () => {
   expect((await other.get('/income?from=2021-01-01&to=2021-12-31')).currencies).toEqual([]);
 });
 
-test("the dashboard counts a document at once, although nothing else of the member's has changed", async () => {
-  const [owner, cowriter] = await Promise.all([newMember(), newMember()]);
-  expect((await cowriter.get('/dashboard')).waitingDocumentCount).toBe(0);
-  await submitBy([owner, cowriter]);
-  expect((await cowriter.get('/dashboard')).waitingDocumentCount).toBe(1);
+test('the dashboard counts the documents that wait, as they are issued, signed and made void', async () => {
+  const members = await Promise.all([newMember(), newMember()]);
+  const counts = () =>
+    Promise.all(members.map(async (member) => (await member.get('/dashboard')).waitingDocumentCount));
+  expect(await counts()).toEqual([0, 0]);
+  const song = await submitBy(members);
+  await submitBy(members.toReversed());
+  expect(await counts()).toEqual([2, 2]);
+  await signFor(members[0], song);
+  expect(await counts()).toEqual([1, 2]);
+  await members[0].call('POST', `/songs/${song.id}/withdraw`);
+  expect(await counts()).toEqual([1, 1]);
 });
