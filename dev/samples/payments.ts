@@ -6,7 +6,6 @@ import type { PublishedStatement } from '@domain/calls/office/statements';
 import { grossOf, type PaymentMove } from '@domain/payments';
 import { localOffice } from '../backend/memberClient';
 import type { SampleSociety } from './society';
-import { ONLINE_SUFFIX } from './statements';
 
 const TAX_RATE = 0.15;
 const YEARLY_FEE = { reason: 'Membership fee', amountCents: -4500 };
@@ -44,14 +43,12 @@ async function addPayment(
 
 /**
  * A statement is paid when the next quarter, half-year or year starts, as it covers one. That puts a payment on
- * every 1 January, and so gives a growth figure all year. Streams follow mid-quarter. Earlier years have one
- * payment each, to load quickly.
+ * every 1 January, and so gives a growth figure all year. Earlier years have one payment each, to load quickly.
  */
-function dueDateOf({ ref, periodStart, issuedOn }: PublishedStatement, today: string) {
+function dueDateOf({ periodStart, issuedOn }: PublishedStatement, today: string) {
   const issued = monthNumber(issuedOn);
   const months = issued - monthNumber(periodStart);
-  const due = issued - (issued % months) + months;
-  const dueDate = ref.endsWith(ONLINE_SUFFIX) ? `${monthAt(due + 1)}-15` : `${monthAt(due)}-01`;
+  const dueDate = `${monthAt(issued - (issued % months) + months)}-01`;
   return yearOf(dueDate) < yearOf(today) - 1 ? `${yearOf(dueDate)}-12-15` : dueDate;
 }
 
@@ -68,13 +65,7 @@ async function payWriter({ writer: { statements }, today }: SampleSociety) {
   const oldest = statements[0]!;
   await addPayment([oldest], daysAfter(oldest.issuedOn, 30), 'failed');
   await addPayment([oldest], daysAfter(oldest.issuedOn, 44), 'paid', '-2');
-
-  const others = statements.slice(1, -1);
-  const onItsWay = others.filter(
-    (statement) => statement.ref.endsWith(ONLINE_SUFFIX) && dueDateOf(statement, today) > today,
-  );
-  await payOnTime(difference(others, onItsWay), today);
-  if (onItsWay.length > 0) await addPayment(onItsWay, daysAfter(today, 5), 'processing');
+  await payOnTime(statements.slice(1, -1), today);
 }
 
 /** The latest payment failed, and is still to be made again. */

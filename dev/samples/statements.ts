@@ -1,12 +1,9 @@
 import type { Faker } from '@faker-js/faker';
-import { chunk, groupBy, range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { monthPeriod, quarterOf, quarterPeriod, shiftMonth } from '@domain/calendar';
 import type { PublishedStatement } from '@domain/calls/office/statements';
-import { publishGenerated, type GeneratedLine } from '../backend/publishing';
-import { SAMPLE_MEMBERS } from '../logins';
+import { publishGenerated } from '../backend/publishing';
 import { monthOfUsages, type Audience } from './usages';
-
-export const ONLINE_SUFFIX = '-ONLINE';
 
 const MONTHS = 36;
 const GROWTH_A_MONTH = 1.015;
@@ -25,11 +22,6 @@ export interface History {
 export async function publishHistory(faker: Faker, history: History) {
   const { member, currency, audience, monthsAStatement, today } = history;
   const monthBefore = (monthsAgo: number) => shiftMonth(quarterPeriod(quarterOf(today)).from, -monthsAgo);
-  function suffixOf({ source }: GeneratedLine) {
-    if (audience.country) return `-${audience.country}`;
-    // The songwriter's streams have statements of their own, so that money arrives in more months.
-    return member === SAMPLE_MEMBERS.writer.email && source.channelType === 'stream' ? ONLINE_SUFFIX : '';
-  }
   const statements: PublishedStatement[] = [];
   for (const ages of chunk(range(MONTHS, 0, -1), monthsAStatement)) {
     const lines = ages.flatMap((monthsAgo) => {
@@ -39,11 +31,8 @@ export async function publishHistory(faker: Faker, history: History) {
     });
     const period = monthPeriod(monthBefore(ages[0]!), monthsAStatement);
     const issuedOn = `${shiftMonth(period.to, 1)}-01`;
-    for (const [ref, own] of Object.entries(
-      groupBy(lines, (line) => quarterOf(period.to) + suffixOf(line)),
-    )) {
-      statements.push(await publishGenerated({ member, ref, currency, period, issuedOn }, own));
-    }
+    const ref = quarterOf(period.to) + (audience.country ? `-${audience.country}` : '');
+    statements.push(await publishGenerated({ member, ref, currency, period, issuedOn }, lines));
   }
   return statements;
 }
