@@ -26,14 +26,13 @@ function membersAffected({ before, after }: Revision) {
 }
 
 function writeRow(rows: OpenRows, { id, before, after }: Revision) {
+  const isHeld = (song: Standing): song is SongRecord => holdersOf(song).includes(rows.member.id);
+  // A song takes its first tags along when it leaves, so that one that comes back brings its present ones.
+  const firstTagsOf = (song: Standing) => (isHeld(song) ? song.firstTags : []);
   const row = rows.get(id);
-  if (after && holdersOf(after).includes(rows.member.id)) {
-    const tags =
-      row && before ? followFirstTags(row.tags, before.firstTags, after.firstTags) : after.firstTags;
-    rows.put(id, { ...factsOf(after), tags, listed: true });
-  } else if (row) {
-    rows.put(id, { ...row, listed: false });
-  }
+  const tags = followFirstTags(row?.tags ?? [], firstTagsOf(before), firstTagsOf(after));
+  if (isHeld(after)) rows.put(id, { ...factsOf(after), tags, listed: true });
+  else if (row) rows.put(id, { ...row, tags, listed: false });
 }
 
 const filePacksOf = (song: Standing) => [

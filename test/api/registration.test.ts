@@ -168,6 +168,18 @@ describe('going back to draft', () => {
     );
   });
 
+  it("gives a co-writer who signs again the song's new album, beside the tags that they added", async () => {
+    const song = await submitBy([owner, cowriter], { album: 'Wrong' });
+    await signFor(cowriter, song);
+    await cowriter.call('POST', '/songs/tags', {
+      songIds: [song.id],
+      add: [{ kind: 'custom', value: 'Own' }],
+    });
+    await owner.call('POST', `/songs/${song.id}/withdraw`);
+    await signFor(cowriter, await submitBy([owner, cowriter], { id: song.id, album: 'Right' }));
+    expect(await cowriter.all('/songs')).toMatchObject([{ tags: [{ value: 'Right' }, { value: 'Own' }] }]);
+  });
+
   it('follows the editing of a rejected song, which co-writers then lose', async () => {
     const { id } = await songUnderReview([owner, cowriter]);
     await office.send(rejectSong, { id, reason: 'Wrong title.' });
