@@ -60,12 +60,12 @@ async function payOnTime(statements: PublishedStatement[], today: string) {
   }
 }
 
-/** The oldest payment failed and was made again, and the latest statement is not yet scheduled. */
+/** The oldest payment failed and was made again, and the latest is scheduled. */
 async function payWriter({ writer: { statements }, today }: SampleSociety) {
   const oldest = statements[0]!;
   await addPayment([oldest], daysAfter(oldest.issuedOn, 30), 'failed');
   await addPayment([oldest], daysAfter(oldest.issuedOn, 44), 'paid', '-2');
-  await payOnTime(statements.slice(1, -1), today);
+  await payOnTime(statements.slice(1), today);
 }
 
 /** The latest payment failed, and is still to be made again. */
