@@ -34,9 +34,6 @@ export const sumExactly = (amounts: readonly number[]) =>
 export const unitsToCents = (units: Big.BigSource, currency: string) =>
   toInteger(units, minorDigits(currency), Big.roundHalfUp);
 
-/** Cuts towards zero, so that rounding the result to cents equals rounding the amount itself. */
-export const unitsToMicros = (units: Big.BigSource) => toInteger(units, MICRO_DIGITS, Big.roundDown);
-
 export const microsToCents = (micros: number, currency: string) =>
   unitsToCents(toUnits(micros, MICRO_DIGITS), currency);
 

@@ -15,7 +15,7 @@ import { rollUp, spellingsIn } from './rollups';
 const ATTEMPTS = 25;
 const PAUSE_MS = 100;
 
-export interface LedgerChange<Answer> {
+interface LedgerChange<Answer> {
   answer: Answer;
   /** Left out where nothing is to change. */
   entries?: Partial<LedgerEntries>;

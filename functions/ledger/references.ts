@@ -1,19 +1,14 @@
 import { difference } from 'es-toolkit';
-import { idSchema } from '@domain/calls/fields';
-import { PAGE_SIZE } from '@domain/limits';
 import type { Backend } from '../backend';
-import { readCursor, writeCursor } from '../http/cursor';
-import { findMember, memberCollection, memberDocument, toMember } from '../members/member';
+import { pageOfQuery } from '../http/queryPage';
+import { findMember, memberCollection, readMember, toMember, type Member } from '../members/member';
 import { digestOf } from '../storage/digest';
 import { recordOf, stored, type Writer } from '../storage/documents';
-import { readLedger, type LedgerEntries } from './ledger';
+import { readLedger, type Ledger, type LedgerEntries } from './ledger';
 
 // Ledgers can't be queried, so a small document for each reference says which members have it.
 
 type EntryKind = keyof LedgerEntries;
-
-/** Ids only ever sort one way, so a place among them never goes stale. */
-const EDITION = 'members';
 
 const keyOf = (kind: EntryKind, ref: string) => `${kind}:${ref}`;
 
@@ -42,34 +37,39 @@ export function updateReferences(
   for (const key of difference(had, has)) writer.delete(document(key));
 }
 
-async function pageOfMembers(backend: Backend, key: string | undefined, lastId: string | undefined) {
-  const matching = key
-    ? backend.db.collection('references').where('key', '==', key)
-    : memberCollection(backend);
-  const ordered = matching.orderBy('__name__').limit(PAGE_SIZE);
-  const { docs } = await (lastId ? ordered.startAfter(lastId) : ordered).get();
-  const snapshots = docs.map(async (found) =>
-    key
-      ? backend.readDocument(memberDocument(backend, recordOf<{ memberId: string }>(found).memberId))
-      : found,
-  );
-  const last = docs[PAGE_SIZE - 1];
-  return {
-    members: (await Promise.all(snapshots)).map(toMember),
-    nextCursor: last ? writeCursor(EDITION, last.id) : null,
-  };
+interface Listing {
+  member?: string;
+  ref?: string;
+  cursor?: string;
 }
 
-/** A page of ledgers: one member's, those that have an entry under `ref`, or everyone's. */
-export async function pageOfLedgers(
+/** One member, those that have an entry under `ref`, or everyone. */
+async function pageOfMembers(backend: Backend, kind: EntryKind, { member, ref, cursor }: Listing) {
+  if (member && cursor === undefined)
+    return { members: [await findMember(backend, member)], nextCursor: null };
+  const query = ref
+    ? backend.db.collection('references').where('key', '==', keyOf(kind, ref))
+    : memberCollection(backend);
+  const { docs, nextCursor } = await pageOfQuery(query, { cursor, edition: member });
+  const members = docs.map(async (found) =>
+    ref ? readMember(backend, recordOf<{ memberId: string }>(found).memberId) : toMember(found),
+  );
+  return { members: await Promise.all(members), nextCursor };
+}
+
+/** The statements or payments of a page of members, all of them or those under `ref`. */
+export async function pageOfEntries<Kind extends EntryKind, Item>(
   backend: Backend,
-  kind: EntryKind,
-  { member: memberKey, ref, cursor }: { member?: string; ref?: string; cursor?: string },
+  kind: Kind,
+  listing: Listing,
+  describe: (member: Member, ledger: Ledger, entry: LedgerEntries[Kind][number]) => Item,
 ) {
-  const lastId = cursor && readCursor(cursor, EDITION, idSchema);
-  const { members, nextCursor } = memberKey
-    ? { members: [await findMember(backend, memberKey)], nextCursor: null }
-    : await pageOfMembers(backend, ref && keyOf(kind, ref), lastId);
-  const ledgers = members.map(async (member) => ({ member, ledger: await readLedger(backend, member) }));
-  return { ledgers: await Promise.all(ledgers), nextCursor };
+  const { members, nextCursor } = await pageOfMembers(backend, kind, listing);
+  const items = members.map(async (member) => {
+    const ledger = await readLedger(backend, member);
+    return ledger[kind]
+      .filter(({ ref }) => ref === (listing.ref ?? ref))
+      .map((entry) => describe(member, ledger, entry));
+  });
+  return { items: (await Promise.all(items)).flat(), nextCursor };
 }

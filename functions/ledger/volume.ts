@@ -28,7 +28,7 @@ export interface Volume {
   media: Record<Medium, Directory>;
 }
 
-export type BlockAddress = ItemAddress & StampRange;
+type BlockAddress = ItemAddress & StampRange;
 
 const itemName = (medium: Medium, kind: 'block' | 'summary' | 'index', which: number | string) =>
   `${medium}-${kind}-${which}`;

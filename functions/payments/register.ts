@@ -3,7 +3,7 @@ import type { Received } from '@domain/calls/call';
 import type { listMemberPayments, MemberPayment } from '@domain/calls/office/payments';
 import { grossOf } from '@domain/payments';
 import { today, type Backend } from '../backend';
-import { pageOfLedgers } from '../ledger/references';
+import { pageOfEntries } from '../ledger/references';
 import type { Member } from '../members/member';
 import { describePayment, type PaymentRecord } from './payment';
 
@@ -23,12 +23,7 @@ export const registerEntry = (backend: Backend, member: Member, payment: Payment
   grossCents: grossOf(payment),
 });
 
-export async function paymentRegister(backend: Backend, input: Received<typeof listMemberPayments>) {
-  const { ledgers, nextCursor } = await pageOfLedgers(backend, 'payments', input);
-  const items = ledgers.flatMap(({ member, ledger }) =>
-    ledger.payments
-      .filter(({ ref }) => input.ref === undefined || ref === input.ref)
-      .map((payment) => registerEntry(backend, member, payment)),
+export const paymentRegister = (backend: Backend, input: Received<typeof listMemberPayments>) =>
+  pageOfEntries(backend, 'payments', input, (member, _ledger, payment) =>
+    registerEntry(backend, member, payment),
   );
-  return { items, nextCursor };
-}

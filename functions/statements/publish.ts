@@ -13,7 +13,7 @@ import { queueMail } from '../mail/queue';
 import { findMember } from '../members/member';
 import { paymentHolding } from '../payments/payment';
 import { recordAudit } from '../upkeep/audit';
-import { statementPublishedLetter } from './letter';
+import { statementPublishedLetter } from './letters';
 import { assembleLines } from './parts';
 import { describeStatement, statementUnder } from './published';
 

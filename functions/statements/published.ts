@@ -4,7 +4,7 @@ import type { listStatements, PublishedStatement } from '@domain/calls/office/st
 import { Refusal } from '@domain/refusal';
 import type { Backend } from '../backend';
 import type { Ledger, StatementRecord } from '../ledger/ledger';
-import { pageOfLedgers } from '../ledger/references';
+import { pageOfEntries } from '../ledger/references';
 import type { Member } from '../members/member';
 import { paymentHolding } from '../payments/payment';
 
@@ -34,12 +34,5 @@ export function statementUnder(member: Member, { statements }: Ledger, ref: stri
   return statement;
 }
 
-export async function publishedStatements(backend: Backend, input: Received<typeof listStatements>) {
-  const { ledgers, nextCursor } = await pageOfLedgers(backend, 'statements', input);
-  const items = ledgers.flatMap(({ member, ledger }) =>
-    ledger.statements
-      .filter(({ ref }) => input.ref === undefined || ref === input.ref)
-      .map((statement) => describeStatement(member, ledger, statement)),
-  );
-  return { items, nextCursor };
-}
+export const publishedStatements = (backend: Backend, input: Received<typeof listStatements>) =>
+  pageOfEntries(backend, 'statements', input, describeStatement);

@@ -1,16 +1,9 @@
-import type { Query } from 'firebase-admin/firestore';
-import { z } from 'zod';
 import type { Received } from '@domain/calls/call';
-import { idSchema } from '@domain/calls/fields';
 import type { AuditRecord, listAudit } from '@domain/calls/office/upkeep';
-import { PAGE_SIZE } from '@domain/limits';
 import type { OfficeContext } from '../http/callers';
-import { readCursor, writeCursor } from '../http/cursor';
+import { pageOfQuery } from '../http/queryPage';
 import { findMember, type Member } from '../members/member';
 import { recordOf, stored, type Writer } from '../storage/documents';
-
-/** The trail only grows at its top, so a place in it never goes stale. */
-const EDITION = 'audit';
 
 interface Change extends Pick<AuditRecord, 'action' | 'details'> {
   member?: Pick<Member, 'id' | 'email'>;
@@ -31,14 +24,8 @@ export function recordAudit({ db, now, operator }: OfficeContext, writer: Writer
 }
 
 export async function auditTrail(context: OfficeContext, { member, cursor }: Received<typeof listAudit>) {
-  let query: Query = context.db.collection('audit').orderBy('at', 'desc').orderBy('__name__', 'desc');
-  if (member) query = query.where('memberId', '==', (await findMember(context, member)).id);
-  if (cursor) query = query.startAfter(...readCursor(cursor, EDITION, z.tuple([z.string(), idSchema])));
-
-  const { docs } = await query.limit(PAGE_SIZE + 1).get();
-  const last = docs.length > PAGE_SIZE ? docs[PAGE_SIZE - 1] : undefined;
-  return {
-    items: docs.slice(0, PAGE_SIZE).map((snapshot) => recordOf<AuditRecord>(snapshot)),
-    nextCursor: last ? writeCursor(EDITION, [last.get('at'), last.id]) : null,
-  };
+  const all = context.db.collection('audit');
+  const query = member ? all.where('memberId', '==', (await findMember(context, member)).id) : all;
+  const { docs, nextCursor } = await pageOfQuery(query, { by: 'at', direction: 'desc', cursor });
+  return { items: docs.map((snapshot) => recordOf<AuditRecord>(snapshot)), nextCursor };
 }

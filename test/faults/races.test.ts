@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { toPart } from '../../dev/backend/publishing';
 import { publishStatement, withdrawStatement } from '../../domain/calls/office/statements';
-import { verifyMember } from '../../domain/calls/office/upkeep';
 import { startInstance } from '../support/instance';
+import { differencesOf } from '../support/records';
 import { importSongs, memberWithSong, newMember, office, publishLines, usageLine } from '../support/society';
 
 let beforeEachCommit;
@@ -83,7 +83,7 @@ it('keeps each of several simultaneous publishes once', async () => {
     'unchanged',
   ]);
   expect((await member.get('/reports/broadcast')).amountCents).toBe(700);
-  expect((await office.send(verifyMember, { member: member.email })).differences).toEqual([]);
+  expect(await differencesOf(member)).toEqual([]);
 });
 
 it('keeps each of several simultaneous tag edits', async () => {
@@ -92,5 +92,5 @@ it('keeps each of several simultaneous tag edits', async () => {
   await Promise.all(songIds.map((songId) => tag(member, songId, 'live')));
 
   expect(await member.all('/songs?tag=custom:live')).toHaveLength(3);
-  expect((await office.send(verifyMember, { member: member.email })).differences).toEqual([]);
+  expect(await differencesOf(member)).toEqual([]);
 });

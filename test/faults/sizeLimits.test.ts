@@ -3,10 +3,10 @@ import { range } from 'es-toolkit';
 import { toPart } from '../../dev/backend/publishing';
 import { importWorks, ISRCS_PER_WORK, listWorks } from '../../domain/calls/office/catalogue';
 import { publishStatement, uploadStatementPart } from '../../domain/calls/office/statements';
-import { verifyMember } from '../../domain/calls/office/upkeep';
 import { SONGS_PER_TAGGING } from '../../domain/calls/songs';
 import { LIMITS } from '../../domain/limits';
 import { startInstance } from '../support/instance';
+import { differencesOf } from '../support/records';
 import { importSongs, memberWithSong, newMember, office, usageLine } from '../support/society';
 
 // The emulator refuses a document over 1 MiB and a commit over this, so a write that succeeds kept within both.
@@ -41,7 +41,7 @@ const inEveryRole = (parties) =>
 
 async function expectWithinLimits(member) {
   expect(Math.max(...commits)).toBeLessThan(COMMIT_LIMIT);
-  expect((await instance.office.send(verifyMember, { member: member.email })).differences).toEqual([]);
+  expect(await differencesOf(member)).toEqual([]);
 }
 
 it('stores a full block in which every line has its own longest names', async () => {

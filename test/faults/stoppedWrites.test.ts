@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { toPart } from '../../dev/backend/publishing';
 import { publishStatement, uploadStatementPart } from '../../domain/calls/office/statements';
-import { verifyMember } from '../../domain/calls/office/upkeep';
 import { startInstance } from '../support/instance';
+import { differencesOf } from '../support/records';
 import { memberWithSong, office, publishLines, usageLine } from '../support/society';
 
 /** Commits that may still pass. The next one meets `fate`, and after it the instance is as good as dead. */
@@ -101,7 +101,7 @@ it.each([
 
       await act();
       expect(await observe()).toEqual(states[1]);
-      expect((await office.send(verifyMember, { member: member.email })).differences).toEqual([]);
+      expect(await differencesOf(member)).toEqual([]);
     }
     expect(seen.size).toBe(2);
   },

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { mapValues, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { LIMITS } from '@domain/limits';
-import { unitsToCents, unitsToMicros } from '@domain/money';
+import { unitsToCents } from '@domain/money';
 import { temporaryFile } from '../../../test/support/commandLine';
 import { jsonBytes } from '../../batches';
 import { readStatements, spanOf } from '../drafts';
@@ -172,7 +172,9 @@ test('micros add up to the exact sum, stay by their line and song, and ignore th
   await fc.assert(
     fc.asyncProperty(fc.array(line, { minLength: 1, maxLength: 40, size: 'max' }), async (written) => {
       const [{ lines, totalCents }] = (await read(written)).drafts;
-      expect(sumBy(lines, ({ micros }) => micros)).toBe(unitsToMicros(sumOf(written)));
+      expect(sumBy(lines, ({ micros }) => micros)).toBe(
+        sumOf(written).times(1e6).round(0, Big.roundDown).toNumber() + 0,
+      );
       expect(totalCents).toBe(unitsToCents(sumOf(written), 'EUR'));
 
       const errors = written.map(({ amount, title }, row) => ({
