@@ -73,6 +73,7 @@ export const CARD_RADIUS = 12;
 export const WELL_RADIUS = 10;
 export const PILL_RADIUS = 24;
 export const TOUCH_TARGET = 44;
+export const HEADER_ROOM = 60;
 export const TAB_BAR_ROOM = 56;
 export const WIDE_FROM = 900;
 /** How wide a page's content grows: in one column, and in two. */

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { answerInstead, EARNED, signInToReports, tap } from '../support/access';
+import { answerInstead, EARNED, signInToReports } from '../support/access';
 import { front, openTab } from '../support/browser';
+import { tap } from '../support/buttons';
 
 const chooseFirstQuarter = (page) => page.getByRole('radio', { name: 'Q1' }).click();
 

@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { API_URL } from '../../dev/local';
-import { EARNED, passwordField, signInToReports, tap } from '../support/access';
+import { EARNED, passwordField, signInToReports } from '../support/access';
 import { front, openTab, signIn, submitSignIn } from '../support/browser';
+import { tap } from '../support/buttons';
 import { newMember } from '../support/society';
 
 const prompt = (page) => page.getByRole('dialog', { name: 'Simulated biometric prompt' });

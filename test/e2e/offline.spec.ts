@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { BUILD_URL } from '../../dev/chromium';
-import { allStoredIn, EARNED, signInToReports, tap } from '../support/access';
+import { allStoredIn, EARNED, signInToReports } from '../support/access';
 import { front, openTab } from '../support/browser';
+import { tap } from '../support/buttons';
 import { savedEntry } from '../support/savedAnswers';
 import { describeSong, field, next } from '../support/wizard';
 

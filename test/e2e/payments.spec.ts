@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { card, front, openTab, signIn } from '../support/browser';
+import { button } from '../support/buttons';
 import { LAST_YEAR, memberWithStatements, schedule, settle, THIS_YEAR } from '../support/payments';
 import { pdfText } from '../support/pdf';
 import { newMember } from '../support/society';
 
 const TAX = { reason: 'Withholding tax', amountCents: -15_000 };
-
-const button = (page, name) => page.getByRole('button', { name });
 
 async function sharedBy(page, name) {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);

@@ -9,9 +9,9 @@ import {
   passwordField,
   signInToReports,
   SONG,
-  tap,
 } from '../support/access';
 import { declineBiometrics, front, openTab, signIn, submitSignIn } from '../support/browser';
+import { tap } from '../support/buttons';
 import { newMember, office } from '../support/society';
 
 const REFUSED_TOKEN = { status: 401, json: { code: 'unauthenticated', message: 'Sign in.' } };

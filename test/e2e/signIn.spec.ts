@@ -1,9 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { addMember } from '@domain/calls/office/members';
 import { AUTH_URL } from '../../dev/local';
-import { allStoredIn, passwordField, tap } from '../support/access';
+import { allStoredIn, passwordField } from '../support/access';
 import { freshEmail, signUp, tokenFor } from '../support/accounts';
 import { declineBiometrics, front, submitSignIn } from '../support/browser';
+import { tap } from '../support/buttons';
 import { linkIn, mailTo } from '../support/mail';
 import { newMember, office } from '../support/society';
 

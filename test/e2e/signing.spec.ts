@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { approveSong, rejectSong } from '../../domain/calls/office/songs';
 import { front, signIn } from '../support/browser';
+import { exactButton, tap } from '../support/buttons';
 import { freshIpi } from '../support/identifiers';
 import { songUnderReview, submitBy } from '../support/registration';
 import { newMember, office } from '../support/society';
-import { button, describeSong, field, next, sheet, signAndSubmit } from '../support/wizard';
+import { describeSong, field, next, sheet, signAndSubmit } from '../support/wizard';
 
 const twoMembers = () =>
   Promise.all([newMember(), newMember({ name: 'Second Writer', ipiNumber: freshIpi() })]);
@@ -15,10 +16,10 @@ async function openWaitingDocument(page) {
 }
 
 async function signOpenDocument(page, name) {
-  await button(page, 'Sign').click();
+  await tap(page, 'Sign');
   await expect(sheet(page)).toContainText('my typed name is my signature');
   await field(page, 'Your full name').fill(name);
-  await button(sheet(page), 'Sign').click();
+  await tap(sheet(page), 'Sign');
   await expect(front(page)).toContainText(`You signed as ${name}`);
   await expect(sheet(page)).toBeHidden();
 }
@@ -30,12 +31,12 @@ test('acceptance 11: a song under review is read-only, and its tags stay editabl
   await expect(front(page)).toContainText('Under review');
   await expect(front(page)).toContainText('This song is read-only');
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await expect(button(page, 'Edit song')).toBeHidden();
+  await expect(exactButton(page, 'Edit song')).toBeHidden();
 
-  await button(page, 'Edit tags').click();
+  await tap(page, 'Edit tags');
   await field(page, 'Album').fill('Night Drive');
-  await button(page, 'Save').click();
-  await expect(button(page, 'Edit tags')).toBeVisible();
+  await tap(page, 'Save');
+  await expect(exactButton(page, 'Edit tags')).toBeVisible();
   await expect(front(page)).toContainText('Night Drive');
 
   await page.goto(`/register?songId=${id}`);
@@ -54,7 +55,7 @@ test("a song goes through two members' signatures, rejection, editing and approv
     await next(page, 3);
     await next(page, 4);
     await signAndSubmit(page);
-    await button(page, 'Review and sign').click();
+    await tap(page, 'Review and sign');
     await signOpenDocument(page, 'Test Writer');
     await openWaitingDocument(other);
     await signOpenDocument(other, 'Second Writer');
@@ -62,7 +63,7 @@ test("a song goes through two members' signatures, rejection, editing and approv
   }
 
   await describeSong(page, 'Harbour Lights');
-  await button(page, 'Add author').click();
+  await tap(page, 'Add author');
   await page.getByRole('searchbox').fill(cowriter.ipiNumber);
   await sheet(page)
     .getByRole('button', { name: `IPI ${cowriter.ipiNumber}` })
@@ -73,7 +74,7 @@ test("a song goes through two members' signatures, rejection, editing and approv
   await office.send(rejectSong, { id, reason: 'The title is misspelt.' });
   await page.goto(`/song/${id}`);
   await expect(front(page)).toContainText('The title is misspelt.');
-  await button(page, 'Edit song').click();
+  await tap(page, 'Edit song');
   await expect(field(page, 'Title')).toHaveValue('Harbour Lights');
   await describeSong(page, 'Harbor Lights');
   await submitAndGatherSignatures();
@@ -82,7 +83,7 @@ test("a song goes through two members' signatures, rejection, editing and approv
   await other.getByRole('link', { name: 'Harbor Lights' }).click();
   await expect(front(other)).toContainText('Registered');
   await expect(front(other)).toContainText('Registration certificate');
-  await button(other, 'Open documents').click();
+  await tap(other, 'Open documents');
   await expect(front(other).getByRole('link')).toHaveText([
     /Harbor Lights.*Complete/,
     /Harbour Lights.*Void/,
@@ -95,19 +96,19 @@ test('signing needs a connection, and declining a reason', async ({ page, contex
   const { id } = await submitBy([owner, cowriter]);
   await signIn(page, cowriter);
   await openWaitingDocument(page);
-  await expect(button(page, 'Sign')).toBeEnabled();
+  await expect(exactButton(page, 'Sign')).toBeEnabled();
   await context.setOffline(true);
   await expect(page.getByRole('status')).toContainText('Offline');
-  await button(page, 'Sign').click();
+  await tap(page, 'Sign');
   await expect(page.getByText('Connect to submit')).toBeVisible();
 
   await context.setOffline(false);
   await expect(page.getByRole('status')).toBeHidden();
-  await button(page, 'Decline').click();
-  await button(sheet(page), 'Decline').click();
+  await tap(page, 'Decline');
+  await tap(sheet(page), 'Decline');
   await expect(sheet(page)).toContainText('Say what should change');
   await field(page, 'Reason').fill('My share is 60%.');
-  await button(sheet(page), 'Decline').click();
+  await tap(sheet(page), 'Decline');
   await expect(front(page)).toContainText('Void');
   expect(await owner.get(`/songs/${id}`)).toMatchObject({
     status: 'draft',

@@ -19,7 +19,7 @@ const SIGNS = {
   'payment/[id]/index': /Withholding tax/,
   'payment/[id]/advice': 'pdf',
   statements: /S3/,
-  'statement/[id]': /Issued/,
+  'statement/[id]': /By source/,
   income: /Net/,
   'song/[id]/index': /Ownership chain/,
   'song/[id]/tags': /Custom tags/,
@@ -31,7 +31,7 @@ const SIGNS = {
   'document/[id]': 'pdf',
 };
 
-const PATIENCE = { timeout: 60_000 };
+const PATIENCE = { timeout: 30_000 };
 /** The sheets' mock keeps them all open. */
 const BEHIND_SHEETS = { includeHiddenElements: true };
 

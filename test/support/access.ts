@@ -6,8 +6,6 @@ import { importSongs, newMember, publishLines } from './society';
 export const SONG = 'Secret Hit';
 export const EARNED = '€1,234.56';
 
-export const tap = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
-
 export const passwordField = (page) => page.getByLabel('Password', { exact: true });
 
 export const allStoredIn = (page) => page.evaluate(() => JSON.stringify(localStorage));

@@ -1,14 +1,13 @@
 import { expect } from '@playwright/test';
 import { front } from './browser';
-
-export const button = (within, name) => within.getByRole('button', { name, exact: true });
+import { tap } from './buttons';
 
 export const field = (within, name) => within.getByRole('textbox', { name, exact: true });
 
 export const sheet = (page) => page.getByRole('dialog');
 
 export async function next(page, step) {
-  await button(page, 'Next').click();
+  await tap(page, 'Next');
   await expect(front(page)).toContainText(`Step ${step} of 4`);
 }
 
@@ -20,15 +19,15 @@ export async function describeSong(page, title) {
 }
 
 export async function addNonMember(page, name) {
-  await button(page, 'Add author').click();
+  await tap(page, 'Add author');
   await page.getByRole('searchbox').fill(name);
-  await button(page, 'Enter someone who isn’t a member').click();
-  await button(page, 'Add').click();
+  await tap(page, 'Enter someone who isn’t a member');
+  await tap(page, 'Add');
   await expect(sheet(page)).toBeHidden();
 }
 
 export async function signAndSubmit(page) {
   await field(page, 'Your full name').fill('Test Writer');
-  await button(page, 'Submit').click();
+  await tap(page, 'Submit');
   await expect(front(page)).toContainText('Pending signatures');
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { BRAND } from '@/constants/brand';
-import { FONTS, PALETTES, type Tone } from '@/constants/look';
-import { InPalette, usePalette } from '@/hooks/usePalette';
+import { FONTS, type Tone } from '@/constants/look';
+import { usePalette } from '@/hooks/usePalette';
 import { songTint } from '@/utils/colour';
 import { contentTypeOf } from '@domain/attachments';
 import { UNKNOWN_COUNTRY } from '@domain/countries';
@@ -26,17 +26,6 @@ export function IconTile({ icon, tone }: { icon: IconName; tone?: Tone }) {
   return (
     <Tile>
       <Icon name={icon} size={22} tone={tone} />
-    </Tile>
-  );
-}
-
-/** A channel, show or service, told from its neighbours by a tint from its name. */
-export function OutletTile({ name, icon }: { name: string; icon: IconName }) {
-  return (
-    <Tile colour={songTint(name)}>
-      <InPalette value={PALETTES.brand}>
-        <Icon name={icon} size={22} />
-      </InPalette>
     </Tile>
   );
 }

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, MARGIN, MEASURE } from '@/constants/look';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { Loaded } from '@/hooks/useLoaded';
@@ -37,6 +37,14 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
   const palette = usePalette();
   const measure = useMeasure(isSingleColumn);
   const wash = tint ?? palette.accent;
+  // A safe-area view learns its insets only once it shows, so a tab that was drawn ahead would jump.
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const clearance = {
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: footer && !header.isTab ? bottom : 0,
+  };
   return (
     <View role="main" aria-hidden={!useIsFocused()} style={[styles.fill, { backgroundColor: palette.page }]}>
       <LinearGradient
@@ -44,10 +52,7 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
         locations={[0, 0.6]}
         style={StyleSheet.absoluteFill}
       />
-      <SafeAreaView
-        edges={footer && !header.isTab ? undefined : ['top', 'left', 'right']}
-        style={styles.fill}
-      >
+      <View style={[styles.fill, clearance]}>
         <View style={measure}>
           <PageHeader {...header} />
           <StatusCapsule outdatedSince={loaded?.outdatedSince ?? null} />
@@ -59,7 +64,7 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
             {footer}
           </PageFooter>
         )}
-      </SafeAreaView>
+      </View>
     </View>
   );
 }

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { HEADER_ROOM } from '@/constants/look';
 import { Words } from '../basics/Words';
 import { IconButton } from '../controls/IconButton';
 
-const HEIGHT = 60;
 /** Lines an icon, not its larger touch target, up with the page's margin. */
 const ICON_INSET = 10;
 
@@ -43,7 +43,7 @@ export function PageHeader({ title, isTab, actions }: PageHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: HEIGHT, paddingVertical: 4 },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: HEADER_ROOM, paddingVertical: 4 },
   back: { marginLeft: -ICON_INSET - 4 },
   title: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -ICON_INSET },

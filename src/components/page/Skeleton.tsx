@@ -11,7 +11,7 @@ const PULSE_MS = 900;
 /** Lines of blocks, by their heights. */
 const SHAPES = {
   cards: [[150], [110], [240]],
-  figures: [[108, 108], [108, 108], [280]],
+  figures: [[108, 108], [380]],
   rows: [[68], [68], [68], [68], [68], [68]],
   document: [[480]],
 };

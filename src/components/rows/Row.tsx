@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { CARD_RADIUS, GAP, type Tone } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
 import { IsOnCard } from '@/hooks/useWellColour';
@@ -8,7 +8,7 @@ import { Words } from '../basics/Words';
 import { Tappable, type TappableProps } from '../controls/Tappable';
 
 /** Where less than this is left for the title, the figures move below it, so that neither is cut. */
-const LEAST_TITLE_WIDTH = 88;
+const LEAST_TITLE_WIDTH = 100;
 
 export interface RowProps extends Partial<Omit<TappableProps, 'children'>> {
   /** Usually a tile. */
@@ -45,7 +45,7 @@ export function Row(props: RowProps) {
       {leading}
       <View style={styles.body}>
         <View style={styles.line}>
-          <View style={styles.words}>
+          <View style={[styles.words, { flexBasis: LEAST_TITLE_WIDTH * PixelRatio.getFontScale() }]}>
             <Words variant="strong" numberOfLines={2}>
               {title}
             </Words>
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: GAP, paddingVertical: GAP, borderRadius: CARD_RADIUS },
   body: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_TITLE_WIDTH },
+  words: { flexGrow: 1, flexShrink: 1 },
   figures: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
 });

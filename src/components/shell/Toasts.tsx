@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
-import { CARD_RADIUS, GAP, MARGIN } from '@/constants/look';
+import { CARD_RADIUS, GAP, HEADER_ROOM, MARGIN } from '@/constants/look';
 import { usePalette } from '@/hooks/usePalette';
 import { useNoticeStore, withdrawNotice, type Notice } from '@/store/noticeStore';
 import { Icon } from '../basics/Icon';
@@ -45,7 +46,8 @@ export function Toasts() {
     const id = toast.custom(<ToastBody notice={notice} />, { duration: SHOWN_MS[notice.kind] });
     return () => void toast.dismiss(id);
   }, [notice]);
-  return <Toaster position="top-center" />;
+  // Under the header, so that Back stays in reach.
+  return <Toaster position="top-center" offset={useSafeAreaInsets().top + HEADER_ROOM} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,7 @@ import type { DraftShare } from '@/utils/songDraft';
 import { isShareInRange } from '@domain/shares';
 import { useShareWriter } from './form';
 
-const FIELD_WIDTH = 94;
+const FIELD_WIDTH = 108;
 const LEAST_NAME_WIDTH = 96;
 
 export interface SharesProps {
