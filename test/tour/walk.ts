@@ -4,15 +4,17 @@ import { TRANSLATIONS } from '../../src/i18n/translations';
 /** A tour is long, and each of its steps has a limit of its own. */
 const TOUR_MS = 900_000;
 
-/** Waits until the page's boxes have stood still for a few frames. */
+/** Waits until the page's boxes have stood still for a few idle frames. */
 const stillness = (page) =>
   page.evaluate(async () => {
     const boxes = () =>
       JSON.stringify(
         [...document.querySelectorAll('[role], button')].map((each) => each.getBoundingClientRect()),
       );
-    for (let last, still = 0; still < 8;) {
+    for (let last, still = 0; still < 5;) {
       await new Promise(requestAnimationFrame);
+      // Tabs that are being drawn ahead hold back what follows a measurement.
+      await new Promise(requestIdleCallback);
       const now = boxes();
       [last, still] = [now, now === last ? still + 1 : 0];
     }

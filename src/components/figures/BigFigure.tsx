@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FONTS, type Tone } from '@/constants/look';
+import { FONTS, MARGIN, type Tone } from '@/constants/look';
 import { MOST_FONT_SCALE, Words } from '../basics/Words';
 
 /** The width of one of Inter's bold tabular digits, and of a point or space, against the font size. */
@@ -13,11 +13,13 @@ export const figureWidth = (text: string) =>
 
 /** A headline figure on one line. It shrinks to fit, as an amount must never be cut or broken. */
 export function BigFigure({ text, size = 24, tone }: { text: string; size?: number; tone?: Tone }) {
-  const [room, setRoom] = useState(0);
-  const wanted = size * Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
+  const { width, fontScale } = useWindowDimensions();
+  // Until it is measured, it takes itself to be in a card as wide as the page.
+  const [room, setRoom] = useState(width - 4 * MARGIN);
+  const wanted = size * Math.min(fontScale, MOST_FONT_SCALE);
   const fontSize = room > 0 ? Math.min(wanted, room / figureWidth(text)) : wanted;
   return (
-    <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}>
       <Words
         tabular
         tone={tone}
