@@ -37,16 +37,18 @@ export class OfficeError extends Error {
 export function createOfficeClient({ officeUrl, signIn }: Deployment) {
   const operator = once(signIn);
 
+  function failAsUnreachable(): never {
+    throw new OfficeError('unreachable', `No answer came from ${officeUrl()}.`);
+  }
+
   async function request<C extends Call>(call: C, input: Sent<C>) {
     const { path, headers, ...init } = toRequest(call, input);
     const authorization = `Bearer ${await (await operator()).getIdToken()}`;
     const response = await fetch(officeUrl() + path, {
       ...init,
       headers: { ...headers, authorization },
-    }).catch(() => {
-      throw new OfficeError('unreachable', `No answer came from ${officeUrl()}.`);
-    });
-    if (response.ok) return response;
+    }).catch(failAsUnreachable);
+    if (response.ok) return Buffer.from(await response.arrayBuffer().catch(failAsUnreachable));
     const { data } = errorAnswerSchema.safeParse(await response.json().catch(() => null));
     throw new OfficeError(
       data?.code ?? 'internal',
@@ -55,7 +57,7 @@ export function createOfficeClient({ officeUrl, signIn }: Deployment) {
   }
 
   const send = async <C extends Call>(call: C, input: Sent<C>) =>
-    (await (await request(call, input)).json()) as Answer<C>;
+    JSON.parse((await request(call, input)).toString()) as Answer<C>;
 
   /** For a call that is safe to repeat: rides out a dropped connection or a busy server. */
   async function sendPatiently<C extends Call>(call: C, input: Sent<C>) {
@@ -82,8 +84,7 @@ export function createOfficeClient({ officeUrl, signIn }: Deployment) {
     send,
     sendPatiently,
     list,
-    download: async <C extends FileCall>(call: C, input: Sent<C>) =>
-      Buffer.from(await (await request(call, input)).arrayBuffer()),
+    download: <C extends FileCall>(call: C, input: Sent<C>) => request(call, input),
   };
 }
 
