@@ -6,7 +6,6 @@ import { lineCount, type Lines } from './lines';
 import { blocksOf, type LedgerQuery } from './query';
 import { LINES_PER_BLOCK } from './volume';
 
-const FIRST_BLOCKS = 2;
 const MOST_BLOCKS = 32;
 
 /** A line's place in a query's order: by time, and within one time by its block and row. */
@@ -51,7 +50,10 @@ export async function newestLines(backend: Backend, query: LedgerQuery, limit: n
 
   // Every block that reaches past the start is needed for certain, so those are read together.
   const start = [below, { stamp: query.range.last + 1, tiebreak: 0 }].sort(newestFirst)[1]!;
-  let atOnce = Math.max(FIRST_BLOCKS, takeWhile(unread, (top) => isOlder(start, top)).length);
+  let atOnce = Math.max(
+    Math.ceil(limit / LINES_PER_BLOCK) + 1,
+    takeWhile(unread, (top) => isOlder(start, top)).length,
+  );
   let found: FoundLine[] = [];
   for (; ; atOnce *= 4) {
     const oldestKept = found[limit - 1];

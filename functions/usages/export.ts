@@ -13,7 +13,7 @@ import { toLedgerQuery } from './filter';
 import { lineReader } from './list';
 import { usageTotals } from './totals';
 
-const LINES_PER_PIECE = 5000;
+const LINES_AT_ONCE = 1000;
 const HOW_TO_NARROW = 'Choose a shorter period, or one song, country or statement.';
 
 export const USAGE_CSV_HEADER = csvHeader([
@@ -22,20 +22,38 @@ export const USAGE_CSV_HEADER = csvHeader([
   ...['plays', 'streams', 'amount', 'currency'],
 ]);
 
-/** Lines in the statement columns, so that `statement publish` reads them back. */
-export async function csvLines(context: MemberContext, query: LedgerQuery, found: readonly FoundLine[]) {
+/** As many of the lines as fit these bytes, in the statement columns, so that `statement publish` reads them back. */
+export async function csvLines(
+  context: MemberContext,
+  query: LedgerQuery,
+  found: readonly FoundLine[],
+  room: number,
+) {
   const songs = await readRepertoire(context, context.member);
   const readLine = lineReader(query);
-  const rows = found.map((line) => {
+  function cellsOf(line: FoundLine) {
     const { workCode, iswc, title } = songs[line.lines.song[line.row]!]!;
-    const { channelType, channel, show, dsp, country, playedAt, ...figures } = readLine(line);
-    return [
-      ...[workCode, iswc, title],
-      ...[channelType, channel, show, dsp, country, playedAt.replace('T', ' ')],
-      ...[figures.plays, figures.streams, microsToDecimal(figures.amountMicros), figures.currency],
+    const { channelType, channel, show, dsp, country, playedAt, plays, streams, amountMicros } =
+      readLine(line);
+    const figures = [
+      playedAt.replace('T', ' '),
+      plays,
+      streams,
+      microsToDecimal(amountMicros),
+      line.currency,
     ];
-  });
-  return csvRows(rows);
+    return [workCode, iswc, title, channelType, channel, show, dsp, country, ...figures];
+  }
+
+  const fitting = { csv: '', lines: 0 };
+  for (const some of chunk(found, LINES_AT_ONCE)) {
+    const csv = csvRows(some.map(cellsOf));
+    room -= Buffer.byteLength(csv);
+    if (room < 0) break;
+    fitting.csv += csv;
+    fitting.lines += some.length;
+  }
+  return fitting;
 }
 
 export async function usageExport(context: MemberContext, filter: UsageFilter): Promise<FileAnswer> {
@@ -51,17 +69,17 @@ export async function usageExport(context: MemberContext, filter: UsageFilter): 
     throw new Refusal('too_large', `${size} ${HOW_TO_NARROW}`);
   }
 
-  const pieces = [Buffer.from(USAGE_CSV_HEADER)];
-  let room = LIMITS.answerBytes;
-  for (const found of chunk(await newestLines(context, query, LIMITS.linesPerExport), LINES_PER_PIECE)) {
-    const piece = Buffer.from(await csvLines(context, query, found));
-    room -= piece.length;
-    if (room < 0) throw new Refusal('too_large', `This export is too large to send. ${HOW_TO_NARROW}`);
-    pieces.push(piece);
-  }
+  const fitting = await csvLines(
+    context,
+    query,
+    await newestLines(context, query, LIMITS.linesPerExport),
+    LIMITS.answerBytes,
+  );
+  if (fitting.lines < lines)
+    throw new Refusal('too_large', `This export is too large to send. ${HOW_TO_NARROW}`);
   return {
     fileName: `${compact(['songtally-usages', filter.from, filter.to, currency]).join('_')}.csv`,
     contentType: CSV_CONTENT_TYPE,
-    bytes: Buffer.concat(pieces),
+    bytes: Buffer.from(USAGE_CSV_HEADER + fitting.csv),
   };
 }

@@ -34,26 +34,28 @@ export async function pageOfLines(
   const edition = editionOf(query);
   const below = cursor === undefined ? undefined : readCursor(cursor, edition, placeSchema);
   const found = await newestLines(backend, query, size + 1, below);
-  const last = found.length > size ? found[size - 1] : undefined;
-  return {
-    found: found.slice(0, size),
-    nextCursor: last ? writeCursor(edition, pick(last, ['stamp', 'tiebreak'])) : null,
-  };
+  const cursorAfter = (taken: number) =>
+    taken < found.length ? writeCursor(edition, pick(found[taken - 1]!, ['stamp', 'tiebreak'])) : null;
+  return { found: found.slice(0, size), cursorAfter };
 }
 
 /** Reads all that a line says but its song. */
 export function lineReader({ ledger }: LedgerQuery) {
   const readSource = memoize(sourceReader(ledger.spellings));
   return ({ lines, row, stamp, currency }: FoundLine) => {
-    const source = readSource(lines.sourceKeys[lines.source[row]!]!);
+    const { channelType, channel, show, dsp, country } = readSource(lines.sourceKeys[lines.source[row]!]!);
     const statementId = lines.statementIds[lines.statement[row]!]!;
     const count = lines.count[row]!;
     return {
       id: `${statementId}-${lines.ordinal[row]}`,
-      ...source,
+      channelType,
+      channel,
+      show,
+      dsp,
+      country,
       playedAt: toPlayedAt(stamp),
-      plays: source.channelType === 'stream' ? null : count,
-      streams: source.channelType === 'stream' ? count : null,
+      plays: channelType === 'stream' ? null : count,
+      streams: channelType === 'stream' ? count : null,
       amountMicros: lines.micros[row]!,
       currency,
       statementId,
@@ -67,7 +69,7 @@ export async function pageOfUsages(
   size: number,
   cursor?: string,
 ) {
-  const [{ found, nextCursor }, { songIds, titles }] = await Promise.all([
+  const [{ found, cursorAfter }, { songIds, titles }] = await Promise.all([
     pageOfLines(context, query, cursor, size),
     readIndex(context, 'labels'),
   ]);
@@ -78,7 +80,7 @@ export async function pageOfUsages(
     const amountCents = microsToCents(usage.amountMicros, usage.currency);
     return { ...usage, songId: songIds[song]!, songTitle: titles[song]!, amountCents };
   });
-  return { items, nextCursor };
+  return { items, nextCursor: cursorAfter(items.length) };
 }
 
 export async function usageList(context: MemberContext, { cursor, ...filter }: Received<typeof listUsages>) {

@@ -3,7 +3,7 @@ import { toPart } from '../../dev/backend/publishing';
 import { publishStatement, uploadStatementPart } from '../../domain/calls/office/statements';
 import { startInstance } from '../support/instance';
 import { differencesOf } from '../support/records';
-import { memberWithSong, office, publishLines, usageLine } from '../support/society';
+import { memberWithSong, publishLines, usageLine } from '../support/society';
 
 /** Commits that may still pass. The next one meets `fate`, and after it the instance is as good as dead. */
 let commitsLeft = Infinity;

@@ -28,19 +28,39 @@ const sourceSchema = z
 /** Where a song was played or streamed. */
 export type Source = z.output<typeof sourceSchema>;
 
-const column = <Cell extends z.ZodType>(cell: Cell) => z.array(cell).min(1).max(LIMITS.linesPerPart);
+const listOf = <Item extends z.ZodType>(item: Item) => z.array(item).min(1).max(LIMITS.linesPerPart);
+
+/** Checked in one loop, as a schema for each cell would take longer than storing it. */
+const column = <Cell>(isValid: (cell: Cell) => boolean, expected: string) =>
+  z.custom<Cell[]>(
+    (cells) =>
+      Array.isArray(cells) &&
+      cells.length > 0 &&
+      cells.length <= LIMITS.linesPerPart &&
+      (cells as Cell[]).every(isValid),
+    `must be 1 to ${LIMITS.linesPerPart} ${expected}`,
+  );
+
+const integers = (least: number, most: number) =>
+  column(
+    (cell: number) => Number.isInteger(cell) && cell >= least && cell <= most,
+    `integers from ${least} to ${most}`,
+  );
 
 /** Some of a statement's lines, in any order, as columns. `song` and `source` index the two lists above them. */
 const statementPartSchema = z
   .object({
-    songIds: column(idSchema),
-    sources: column(sourceSchema),
-    song: column(z.int().min(0)),
-    source: column(z.int().min(0)),
-    playedAt: column(z.string().refine(isPlayedAt, 'must be like 2026-03-04T21:14, 2026-03-04 or 2026-03')),
+    songIds: listOf(idSchema),
+    sources: listOf(sourceSchema),
+    song: integers(0, LIMITS.linesPerPart),
+    source: integers(0, LIMITS.linesPerPart),
+    playedAt: column(
+      (cell: string) => typeof cell === 'string' && isPlayedAt(cell),
+      'times like 2026-03-04T21:14, 2026-03-04 or 2026-03',
+    ),
     /** The plays or streams that the line adds, which for a correction is none or fewer. */
-    count: column(z.int().min(-LIMITS.countPerLine).max(LIMITS.countPerLine)),
-    micros: column(z.int()),
+    count: integers(-LIMITS.countPerLine, LIMITS.countPerLine),
+    micros: integers(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
   })
   .refine(
     ({ song, source, playedAt, count, micros }) =>
