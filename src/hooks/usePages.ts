@@ -50,9 +50,13 @@ export function usePages<C extends Call<z.ZodType, z.ZodType<AnyPage>>>(
   const data = useMemo(() => pages && { ...pages[0], items: pages.flatMap(({ items }) => items) }, [pages]);
 
   async function loadMore() {
+    // Asked for during a refresh, the next page would be dropped, and the list would wait at its end for ever.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
     const { error } = await query.fetchNextPage({ cancelRefetch: false });
+    if (failureCodeOf(error) !== 'stale_cursor') return;
     // The list has changed under its cursor, so the pages on show are fetched again from the top.
-    if (failureCodeOf(error) === 'stale_cursor') await query.refetch();
+    await query.refetch();
+    await query.fetchNextPage({ cancelRefetch: false });
   }
   const paging = { hasMore: query.hasNextPage, loadMore: () => query.hasNextPage && void loadMore() };
   return { ...useLoaded(query), ...paging, listKey: path, data } as Paged<Answer<C>>;

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -42,6 +43,7 @@ function ListEnd({ loaded: { hasMore, failure, loadMore } }: { loaded: Paged<unk
 /** A page of rows that loads more as it is scrolled, in two columns on a wide screen. */
 export function ListPage<Item>({ keyOf, renderRow, lead, empty, ...page }: ListPageProps<Item>) {
   const { loaded, isSingleColumn } = page;
+  const navigation = useNavigation();
   const measure = useMeasure(isSingleColumn);
   const columns = useIsWide() && !isSingleColumn ? 2 : 1;
   const { refreshControl, paddingBottom } = useScrolling(page);
@@ -65,7 +67,8 @@ export function ListPage<Item>({ keyOf, renderRow, lead, empty, ...page }: ListP
             </View>
           }
           ListFooterComponent={<ListEnd loaded={loaded} />}
-          onEndReached={loaded.loadMore}
+          // A list that is out of view may measure nothing, and would then be at its end for ever.
+          onEndReached={() => navigation.isFocused() && loaded.loadMore()}
           onEndReachedThreshold={1.5}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
