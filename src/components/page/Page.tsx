@@ -12,9 +12,6 @@ import { PageFooter } from './PageFooter';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { StatusCapsule } from './StatusCapsule';
 
-/** A page behind another is out of reach of screen readers and keyboards. */
-const BEHIND = { 'aria-hidden': true, inert: true };
-
 export interface PageProps extends PageHeaderProps {
   /** The page's main call, for the status capsule and for pulling to refresh. */
   loaded?: Loaded<unknown>;
@@ -49,11 +46,7 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
     paddingBottom: footer && !header.isTab ? bottom : 0,
   };
   return (
-    <View
-      role="main"
-      {...(!useIsFocused() && BEHIND)}
-      style={[styles.fill, { backgroundColor: palette.page }]}
-    >
+    <View role="main" aria-hidden={!useIsFocused()} style={[styles.fill, { backgroundColor: palette.page }]}>
       <LinearGradient
         colors={[translucent(wash, tint ? palette.wash * 2 : palette.wash), translucent(wash, 0)]}
         locations={[0, 0.6]}

@@ -6,8 +6,6 @@ export default function TabLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      // A tab that stays attached keeps its layout, so coming back to it costs only a paint.
-      detachInactiveScreens={false}
       screenLayout={mountOnceOpened}
       tabBar={(tabs) => <TabBar {...tabs} />}
     >
