@@ -13,7 +13,7 @@ export const LIMITS = {
   linesPerStatement: 2_000_000,
   /** Distinct combinations of channel, show and country. */
   sourcesPerStatement: 100_000,
-  linesPerPart: 50_000,
+  linesPerPart: 125_000,
   countPerLine: 1_000_000_000_000,
   linesPerExport: 100_000,
   fileBytes: 25 * MEGABYTE,

@@ -1,7 +1,7 @@
 import { LIMITS } from '@domain/limits';
 
-/** For all that a request holds beside its items. */
-const ENVELOPE_BYTES = 256 * 1024;
+/** What a request leaves for its items. */
+export const ITEM_BYTES = LIMITS.officeRequestBytes - 256 * 1024;
 
 export const jsonBytes = (value: unknown) => Buffer.byteLength(JSON.stringify(value));
 
@@ -14,7 +14,7 @@ export function intoRequests<Item>(items: readonly Item[], most: number, bytesOf
     const bytes = bytesOf(item);
     if (bytes > room || current.length === most) {
       requests.push((current = []));
-      room = LIMITS.officeRequestBytes - ENVELOPE_BYTES;
+      room = ITEM_BYTES;
     }
     current.push(item);
     room -= bytes;

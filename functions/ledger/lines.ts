@@ -28,8 +28,10 @@ const mapColumns = (make: (column: Column) => Integers) =>
   Object.fromEntries(COLUMNS.map((column) => [column, make(column)])) as Record<Column, Integers>;
 
 export function toIntegers(values: Integers | number[]): Integers {
-  for (const value of values) if (value !== (value | 0)) return new Float64Array(values);
-  return new Int32Array(values);
+  const narrow = new Int32Array(values);
+  for (let row = 0; row < narrow.length; row++)
+    if (narrow[row] !== values[row]) return new Float64Array(values);
+  return narrow;
 }
 
 export const lineCount = (lines: Lines) => lines.stamp.length;
@@ -46,8 +48,14 @@ function valuesAt(column: Integers, rows: Integers): Integers {
 export function pickLines(lines: Lines, rows: Integers): Lines {
   const columns = mapColumns((column) => valuesAt(lines[column], rows));
   const sources = new Dictionary();
-  const source = columns.source.map((code) => sources.codeOf(lines.sourceKeys[code]!));
-  return { ...columns, source, sourceKeys: sources.words, statementIds: lines.statementIds };
+  const recoded = new Int32Array(lines.sourceKeys.length).fill(-1);
+  const { source } = columns;
+  for (let row = 0; row < source.length; row++) {
+    const code = source[row]!;
+    if (recoded[code] === -1) recoded[code] = sources.codeOf(lines.sourceKeys[code]!);
+    source[row] = recoded[code]!;
+  }
+  return { ...columns, sourceKeys: sources.words, statementIds: lines.statementIds };
 }
 
 export const sortLines = (lines: Lines, compareRows: (a: number, b: number) => number) =>

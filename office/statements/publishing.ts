@@ -1,4 +1,4 @@
-import { compact, differenceBy } from 'es-toolkit';
+import { compact, differenceBy, memoize, noop } from 'es-toolkit';
 import { listWorks } from '@domain/calls/office/catalogue';
 import { listMembers } from '@domain/calls/office/members';
 import {
@@ -84,8 +84,10 @@ export async function publishFile(
   const { ref, replace } = terms;
   const society = {
     members: () => office.list(listMembers, {}),
-    worksOf: (member: string) => office.list(listWorks, { member }),
+    worksOf: memoize((member: string) => office.list(listWorks, { member })),
   };
+  // The songs arrive while the file is read. A failure shows where they are needed.
+  if (options.member) society.worksOf(options.member).catch(noop);
   const { drafts, isDistribution } = await readStatements(society, path, options);
   const standing = isDistribution && replace ? await office.list(listStatements, { ref }) : [];
   const withdrawn = differenceBy(standing, drafts, ({ member }) => member);

@@ -1,3 +1,4 @@
+import { chunk, sumBy } from 'es-toolkit';
 import type { Sent } from '@domain/calls/call';
 import {
   uploadStatementPart,
@@ -5,7 +6,7 @@ import {
   type StatementPart,
 } from '@domain/calls/office/statements';
 import { LIMITS } from '@domain/limits';
-import { intoRequests } from '../batches';
+import { ITEM_BYTES, jsonBytes } from '../batches';
 import type { OfficeClient } from '../client';
 import { workThrough } from '../progress';
 import type { StatementDraft } from './drafts';
@@ -19,45 +20,51 @@ const PARTS_AT_ONCE = 2;
 export type Publication = Sent<typeof publishStatement>;
 export type Terms = Pick<Publication, 'ref' | 'period' | 'issuedOn' | 'replace'>;
 
-/** Each distinct value once, and for each of the given ones its place among them. */
-function listed<Value>(values: Value[]) {
-  const distinct = [...new Set(values)];
-  const placeOf = new Map(distinct.map((value, place) => [value, place]));
-  return { distinct, places: values.map((value) => placeOf.get(value)!) };
+/** Each distinct value of the lines once, and for each line its value's place among them. */
+function listed<Value>(lines: readonly StatementLine[], valueOf: (line: StatementLine) => Value) {
+  const placeOf = new Map<Value, number>();
+  const places = lines.map((line) => {
+    const value = valueOf(line);
+    return placeOf.get(value) ?? placeOf.set(value, placeOf.size).size - 1;
+  });
+  return { distinct: [...placeOf.keys()], places };
 }
 
-export const intoParts = (lines: readonly StatementLine[]) =>
-  intoRequests(lines, LIMITS.linesPerPart, ({ songId, outlet }) => CELL_BYTES + songId.length + outlet.bytes);
-
-export function toPart(lines: readonly StatementLine[]): StatementPart {
-  const songs = listed(lines.map(({ songId }) => songId));
-  const sources = listed(lines.map(({ outlet }) => outlet.source));
-  return {
-    songIds: songs.distinct,
-    sources: sources.distinct,
-    song: songs.places,
-    source: sources.places,
-    playedAt: lines.map(({ playedAt }) => playedAt),
-    count: lines.map(({ count }) => count),
-    micros: lines.map(({ micros }) => micros),
-  };
+/** A part whose songs and sources would not fit a request is halved. */
+export function intoParts(
+  lines: readonly StatementLine[],
+  most: number = LIMITS.linesPerPart,
+): StatementPart[] {
+  return chunk(lines, most).flatMap((own) => {
+    const songs = listed(own, ({ songId }) => songId);
+    const outlets = listed(own, ({ outlet }) => outlet);
+    const listBytes = jsonBytes(songs.distinct) + sumBy(outlets.distinct, ({ bytes }) => bytes);
+    if (own.length * CELL_BYTES + listBytes > ITEM_BYTES) return intoParts(own, Math.ceil(own.length / 2));
+    return {
+      songIds: songs.distinct,
+      sources: outlets.distinct.map(({ source }) => source),
+      song: songs.places,
+      source: outlets.places,
+      playedAt: own.map(({ playedAt }) => playedAt),
+      count: own.map(({ count }) => count),
+      micros: own.map(({ micros }) => micros),
+    };
+  });
 }
 
 /** Sends ahead what does not fit into one request, and gives the requests that would publish the drafts. */
 export async function stageDrafts(office: OfficeClient, drafts: readonly StatementDraft[], terms: Terms) {
   const staged = drafts.map(({ member, currency, lines }) => {
     const ahead = intoParts(lines);
-    const part = toPart(ahead.pop()!);
+    const part = ahead.pop();
     return { ahead, publication: { ...terms, member, currency, part, partIds: [] as string[] } };
   });
-  const uploads = staged.flatMap(({ ahead, publication }) =>
-    ahead.map((lines) => ({ lines, ...publication })),
-  );
+  const uploads = staged.flatMap(({ ahead, publication }) => ahead.map((part) => ({ ...publication, part })));
   await workThrough(
     'Sending',
     uploads,
-    async ({ member, lines, partIds }) => {
-      const { partId } = await office.sendPatiently(uploadStatementPart, { member, part: toPart(lines) });
+    async ({ member, part, partIds }) => {
+      const { partId } = await office.sendPatiently(uploadStatementPart, { member, part });
       partIds.push(partId);
     },
     PARTS_AT_ONCE,

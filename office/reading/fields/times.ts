@@ -10,6 +10,7 @@ const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 /** A spreadsheet's count of days, from 1968 to 2064, with the time as its fraction. `20243` is a quarter. */
 const SERIAL = /^(2[5-9]|[3-5]\d)\d{3}([.,]\d+)?$/;
 const DAY_FRACTION = /^0([.,]\d+)?$/;
+const YEAR_FIRST = /^\d{4}/;
 const YEAR_AT_EITHER_END = /^\d\d-\d\d-\d\d(?!\d)/;
 const LEADING_DATE = /^(\d{4}([-/.]\d\d?){2}|(\d\d?[-/.]){2}\d{4})[ T]/;
 /** A database exports a day as its midnight. This many days with no other time are no coincidence. */
@@ -39,9 +40,10 @@ export const playTimeField: Field<string> = {
     const serialsHaveTimes = cells.some(
       (cell) => SERIAL.test(String(cell)) && /[.,]\d*[1-9]/.test(String(cell)),
     );
-    const dateReader = memoize((order: DateOrder) =>
-      memoize((text: string) => readCalendarDate(text, order)),
-    );
+    // Nearly every cell may differ, but days and times of day repeat.
+    const dateReader = (order: DateOrder) => memoize((text: string) => readCalendarDate(text, order));
+    const dateIn = { dmy: dateReader('dmy'), mdy: dateReader('mdy') };
+    const clockIn = memoize(readClock);
 
     function read(cell: Cell, order: DateOrder) {
       const text = String(cell);
@@ -50,15 +52,18 @@ export const playTimeField: Field<string> = {
       // A spreadsheet makes the number 2025.1 of October 2025.
       if (/^\d{4}\.1$/.test(text)) return null;
       const gap = text.search(BEFORE_CLOCK);
-      if (gap < 0) return dateReader(order)(text);
-      const [date, clock] = [dateReader(order)(text.slice(0, gap)), readClock(text.slice(gap + 1))];
+      if (gap < 0) return dateIn[order](text);
+      const date = dateIn[order](text.slice(0, gap));
+      const clock = clockIn(text.slice(gap + 1));
       return date && clock && atClock(date, clock);
     }
-    const settled = settleConvention(cells, dateOrder, {
+    const withOrder = cells.filter((cell) => !YEAR_FIRST.test(String(cell)));
+    const settled = settleConvention(withOrder, dateOrder, {
       ways: { dmy: 'the day first', mdy: 'the month first' },
       option: '--date-order',
       expected: 'a date',
       read,
+      fallback: withOrder.length === 0 ? 'dmy' : undefined,
     });
     const unsure = new Unreadable(
       'could have the year first. If it is last, say so with --date-order dmy or mdy',
@@ -94,6 +99,7 @@ export const clockField: Field<string> = {
 
 /** A day at a time. Null for a whole month, and for a day that has another time than midnight already. */
 export function atClock(playedAt: string, clock: string): string | null {
-  const [date = '', own = '00:00'] = playedAt.split('T');
+  const date = playedAt.slice(0, 10);
+  const own = playedAt.slice(11) || '00:00';
   return date.length === 10 && (own === '00:00' || own === clock) ? `${date}T${clock}` : null;
 }

@@ -6,7 +6,7 @@ import { unitsToCents } from '@domain/money';
 import { temporaryFile } from '../../../test/support/commandLine';
 import { jsonBytes } from '../../batches';
 import { readStatements, spanOf } from '../drafts';
-import { intoParts, toPart } from '../upload';
+import { intoParts } from '../upload';
 
 const SEEDED = { seed: 20260630, numRuns: 100 };
 const [ONE, TWO] = ['one@example.test', 'two@example.test'];
@@ -201,8 +201,8 @@ test('a part stays within the size of a request with the longest names', async (
     Array.from({ length: 7500 }, (_, row) => ({ channel: name(row), show: name(row), dsp: name(row) })),
   );
   const parts = intoParts(lines);
-  expect(parts.flat()).toHaveLength(7500);
-  expect(parts.map((part) => jsonBytes(toPart(part)) < LIMITS.officeRequestBytes)).toEqual([true, true]);
+  expect(parts.flatMap(({ micros }) => micros)).toHaveLength(7500);
+  expect(parts.map((part) => jsonBytes(part) < LIMITS.officeRequestBytes)).toEqual([true, true]);
 });
 
 describe('arbitrary bytes', () => {
