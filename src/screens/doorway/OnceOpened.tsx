@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { startTransition, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { TABS } from '@/components/shell/TabBar';
 import { WasSeen } from '@/hooks/useWasSeen';
 import { useSessionStore } from '@/store/sessionStore';
 
@@ -9,14 +10,24 @@ function useHasBeen(isNow: boolean) {
   return hasBeen;
 }
 
+/** Each turn is one background render, so a tap throws away the work on one screen and not on all. */
+function useHasHadTurn(hasStarted: boolean, ownTurn: number) {
+  const [turn, setTurn] = useState(-1);
+  useEffect(() => {
+    if (hasStarted && turn < ownTurn) startTransition(() => setTurn(turn + 1));
+  }, [hasStarted, turn, ownTurn]);
+  return turn === ownTurn;
+}
+
 /** The screen in front mounts at once. The others follow in the background, from what is saved on the device. */
-function OnceOpened({ children }: { children: ReactElement }) {
+function OnceOpened({ name, children }: { name: string; children: ReactElement }) {
   const hasOpened = useHasBeen(useSessionStore((session) => session.phase === 'open'));
   const wasSeen = useHasBeen(useIsFocused());
-  const isDue = useDeferredValue(hasOpened, false) || (hasOpened && wasSeen);
+  const tab = TABS.findIndex((each) => each.name === name);
+  const isDue = useHasHadTurn(hasOpened, Math.max(tab, 0)) || (hasOpened && wasSeen);
   return <WasSeen value={useDeferredValue(wasSeen)}>{isDue && children}</WasSeen>;
 }
 
 /** A navigator's `screenLayout`. Navigators mount at once, to hold a link's place; screens wait for the session. */
 export const mountOnceOpened = ({ route, children }: { route: { name: string }; children: ReactElement }) =>
-  route.name === '(tabs)' ? children : <OnceOpened>{children}</OnceOpened>;
+  route.name === '(tabs)' ? children : <OnceOpened name={route.name}>{children}</OnceOpened>;
