@@ -32,6 +32,19 @@ export function useMeasure(isSingleColumn = false) {
   return { width: '100%', maxWidth, alignSelf: 'center', paddingHorizontal: MARGIN } as const;
 }
 
+/** Alone in reading the focus, so that changing screens draws nothing inside it again. */
+function Main({ children }: { children: ReactNode }) {
+  return (
+    <View
+      role="main"
+      aria-hidden={!useIsFocused()}
+      style={[styles.fill, { backgroundColor: usePalette().page }]}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** The wash, header and status capsule around a screen. `ScrollPage` and `ListPage` add the scrolling. */
 export function Page({ loaded, tint, isSingleColumn, controls, footer, children, ...header }: PageProps) {
   const palette = usePalette();
@@ -46,7 +59,7 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
     paddingBottom: footer && !header.isTab ? bottom : 0,
   };
   return (
-    <View role="main" aria-hidden={!useIsFocused()} style={[styles.fill, { backgroundColor: palette.page }]}>
+    <Main>
       <LinearGradient
         colors={[translucent(wash, tint ? palette.wash * 2 : palette.wash), translucent(wash, 0)]}
         locations={[0, 0.6]}
@@ -65,7 +78,7 @@ export function Page({ loaded, tint, isSingleColumn, controls, footer, children,
           </PageFooter>
         )}
       </View>
-    </View>
+    </Main>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MEASURE, TAB_BAR_ROOM } from '@/constants/look';
@@ -15,36 +16,31 @@ export const TABS = [
   { name: 'settings', icon: 'settings', labelKey: 'settings' },
 ] as const;
 
+type TabProps = (typeof TABS)[number] & Pick<BottomTabBarProps, 'navigation'> & { isOn: boolean };
+
+const Tab = memo(function Tab({ name, icon, labelKey, isOn, navigation }: TabProps) {
+  const { t } = useTranslation();
+  const tone = isOn ? 'accent' : 'muted';
+  return (
+    <Tappable role="tab" aria-selected={isOn} onPress={() => navigation.navigate(name)} style={styles.tab}>
+      <Icon name={icon} size={24} tone={tone} />
+      <Words variant={isOn ? 'control' : 'caption'} tone={tone} allowFontScaling={false} style={styles.label}>
+        {t(labelKey)}
+      </Words>
+    </Tappable>
+  );
+});
+
 /** Tabs share the width by their labels, so that a long one fits a small phone whole. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
   const backgroundColor = usePalette().page;
+  const current = state.routes[state.index]?.name;
   return (
     <View role="navigation" style={{ backgroundColor, paddingBottom: insets.bottom }}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, icon, labelKey }) => {
-          const isOn = state.routes[state.index]?.name === name;
-          const tone = isOn ? 'accent' : 'muted';
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-selected={isOn}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <Icon name={icon} size={24} tone={tone} />
-              <Words
-                variant={isOn ? 'control' : 'caption'}
-                tone={tone}
-                allowFontScaling={false}
-                style={styles.label}
-              >
-                {t(labelKey)}
-              </Words>
-            </Tappable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.name} {...tab} isOn={tab.name === current} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Words } from '@/components/basics/Words';
 import { PillButton } from '@/components/controls/PillButton';
@@ -7,7 +8,7 @@ import { changeSession, useSessionStore } from '@/store/sessionStore';
 
 const handleClose = () => changeSession({ isOfferingBiometrics: false });
 
-export function BiometricsOffer() {
+export const BiometricsOffer = memo(function BiometricsOffer() {
   const { t } = useTranslation();
   const isOffering = useSessionStore((session) => session.isOfferingBiometrics);
   const { turn, isTurning } = useBiometrics({ onTurnedOn: handleClose });
@@ -23,4 +24,4 @@ export function BiometricsOffer() {
       <PillButton kind="quiet" label={t('biometricsNotNow')} onPress={handleClose} />
     </Sheet>
   );
-}
+});

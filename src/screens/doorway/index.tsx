@@ -1,9 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useIsFocused, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { BrandCover } from '@/components/entrance/BrandCover';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useScreenBack } from '@/hooks/useAndroidBack';
 import { useSessionStore } from '@/store/sessionStore';
 import { SignInScreen } from '../sign-in';
 import { BiometricsOffer } from './BiometricsOffer';
@@ -25,7 +25,7 @@ export function Doorway({ children }: { children: ReactNode }) {
     if (isOver) navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(member)' }] } });
   }, [isOver, navigation]);
   useEffect(() => Keyboard.dismiss(), [isOpen]);
-  useAndroidBack(useIsFocused() && !isOpen, () => BackHandler.exitApp());
+  useScreenBack(!isOpen, () => BackHandler.exitApp());
 
   if (isOver) return <BrandCover />;
   return (

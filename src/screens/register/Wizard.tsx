@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/basics/Callout';
@@ -8,7 +7,7 @@ import { PillButton } from '@/components/controls/PillButton';
 import { leaveScreen } from '@/components/page/PageHeader';
 import { ScrollPage } from '@/components/page/ScrollPage';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useScreenBack } from '@/hooks/useAndroidBack';
 import { discardDraft, savedDraft, saveDraft, useDraftStore } from '@/store/draftStore';
 import { isStepDone } from '@/utils/draftEntry';
 import { WIZARD_STEPS } from '@/utils/songDraft';
@@ -54,7 +53,7 @@ export function Wizard({ title, slot, draft, setback }: WizardProps) {
     discardDraft(slot);
     leaveScreen();
   }
-  useAndroidBack(useIsFocused() && draft.step > 0, () => turn(-1));
+  useScreenBack(draft.step > 0, () => turn(-1));
 
   const footer = (
     <ButtonPair>

@@ -1,7 +1,6 @@
 import { unionBy, xorBy } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useScreenBack } from '@/hooks/useAndroidBack';
 import type { ListedSong } from '@domain/calls/songs';
 
 const idOf = ({ id }: ListedSong) => id;
@@ -12,7 +11,7 @@ export function useSongSelection() {
   const toggle = useCallback((song: ListedSong) => setSongs((now) => xorBy(now ?? [], [song], idOf)), []);
   const include = (more: ListedSong[]) => setSongs((now) => now && unionBy(now, more, idOf));
   const end = () => setSongs(null);
-  useAndroidBack(useIsFocused() && songs !== null, end);
+  useScreenBack(songs !== null, end);
   return { songs, start: () => setSongs([]), toggle, include, end };
 }
 
