@@ -24,6 +24,7 @@ export async function startInstance({ now = () => new Date(), ...watcher } = {})
   const url = `http://${HOST}:${server.address().port}`;
 
   return {
+    backend,
     office: createOfficeClient({ ...localDeployment, officeUrl: () => `${url}/office` }),
     callAs: (member, method, path, body?) => http(method, `${url}/api${path}`, member.token, body),
     async stop() {

@@ -1,0 +1,33 @@
+import { randomInt } from 'node:crypto';
+import { range } from 'es-toolkit';
+import { LIMITS } from '../../domain/limits';
+import { startInstance } from './instance';
+
+// The emulator refuses a document over 1 MiB and a commit over this, so a write that succeeds kept within both.
+const COMMIT_LIMIT = 4 * 1024 * 1024;
+
+/** Random characters of four bytes each. */
+export const noise = (length = LIMITS.nameLength) =>
+  String.fromCodePoint(...range(length).map(() => randomInt(0x20000, 0x2a6d0)));
+
+export const fullTags = () => [
+  { kind: 'album', value: noise() },
+  { kind: 'year', value: '1999' },
+  ...range(3).map(() => ({ kind: 'genre', value: noise() })),
+  ...range(20).map(() => ({ kind: 'custom', value: noise(30) })),
+];
+
+/** Gives a test file an instance of the functions whose commits are weighed. */
+export function watchCommits() {
+  const instance = {};
+  let largest;
+  function onCommit(bytes) {
+    largest = Math.max(largest, bytes);
+    return bytes > COMMIT_LIMIT ? 'drop' : 'pass';
+  }
+  beforeAll(async () => void Object.assign(instance, await startInstance({ onCommit })));
+  beforeEach(() => void (largest = 0));
+  afterAll(() => instance.stop());
+
+  return { instance, expectCommitsToFit: () => expect(largest).toBeLessThan(COMMIT_LIMIT) };
+}
