@@ -52,15 +52,19 @@ export class Sums {
     }
   }
 
-  /** In the order of their keys. */
+  /** Those that have any lines, in order. */
+  private keys() {
+    const keys = [];
+    for (let at = 0; at < this.cells.length; at += WIDTH) if (this.cells[at]! > 0) keys.push(at / WIDTH);
+    return keys;
+  }
+
   entries(): (Figures & { key: number })[] {
     const { cells } = this;
-    const entries = [];
-    for (let at = 0; at < cells.length; at += WIDTH) {
-      const lines = cells[at]!;
-      if (lines > 0) entries.push({ key: at / WIDTH, lines, count: cells[at + 1]!, micros: cells[at + 2]! });
-    }
-    return entries;
+    return this.keys().map((key) => {
+      const at = key * WIDTH;
+      return { key, lines: cells[at]!, count: cells[at + 1]!, micros: cells[at + 2]! };
+    });
   }
 
   total(): Figures {
@@ -68,8 +72,12 @@ export class Sums {
   }
 
   toRows(): SumRows {
-    const entries = this.entries();
-    const column = (name: keyof SumRows) => toIntegers(entries.map((entry) => entry[name]));
-    return { key: column('key'), lines: column('lines'), count: column('count'), micros: column('micros') };
+    const keys = this.keys();
+    const values = new Float64Array(keys.length);
+    const column = (offset: number) => {
+      for (let row = 0; row < keys.length; row++) values[row] = this.cells[keys[row]! * WIDTH + offset]!;
+      return toIntegers(values);
+    };
+    return { key: toIntegers(keys), lines: column(0), count: column(1), micros: column(2) };
   }
 }
