@@ -9,8 +9,9 @@ import { keepPacks, releasePacks } from '../storage/packs';
 import { writeValues } from '../storage/values';
 import { bundleStatements } from './bundles';
 import { packsOf, readLedger, volumesHolding, type Ledger, type LedgerEntries } from './ledger';
+import { planPastRollups } from './pastRollups';
 import { updateReferences } from './references';
-import { rollUp, spellingsIn } from './rollups';
+import { planRollups, rollUp, spellingsIn } from './rollups';
 
 const ATTEMPTS = 25;
 const PAUSE_MS = 100;
@@ -37,8 +38,26 @@ async function nextEdition(
     sumExactly(inCurrency.map(({ magnitude }) => magnitude));
   }
   const bundles = await bundleStatements(backend, ownerId, statements, before.bundles);
-  const rollups = await rollUp(backend, ownerId, volumesHolding(statements, bundles), before.rollups);
-  return { ...before, ...entries, bundles, rollups, spellings: await spellingsIn(backend, rollups) };
+  const rollups = await rollUp(
+    backend,
+    ownerId,
+    planRollups(volumesHolding(statements, bundles)),
+    before.rollups,
+  );
+  const pastRollups = await rollUp(
+    backend,
+    ownerId,
+    planPastRollups({ statements, bundles, rollups }),
+    before.pastRollups ?? [],
+  );
+  return {
+    ...before,
+    ...entries,
+    bundles,
+    rollups,
+    pastRollups,
+    spellings: await spellingsIn(backend, rollups),
+  };
 }
 
 /** Writes the new edition, then points the member at it, unless another change got there first. */

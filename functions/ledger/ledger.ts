@@ -32,6 +32,8 @@ export interface LedgerEntries {
 export interface Ledger extends LedgerEntries {
   bundles: Volume[];
   rollups: Rollup[];
+  /** These only save reads, so an edition may have none. */
+  pastRollups?: Rollup[];
   spellings: Spellings;
 }
 
@@ -48,5 +50,9 @@ export function volumesHolding(statements: readonly StatementRecord[], bundles: 
   return [...whole, ...statements.filter(({ id }) => !bundled.has(id)).map(({ volume }) => volume)];
 }
 
-export const packsOf = ({ statements, bundles, rollups }: Ledger) =>
-  uniq([...statements.map(({ volume }) => volume), ...bundles, ...rollups].map(({ packId }) => packId));
+export const packsOf = ({ statements, bundles, rollups, pastRollups = [] }: Ledger) =>
+  uniq(
+    [...statements.map(({ volume }) => volume), ...bundles, ...rollups, ...pastRollups].map(
+      ({ packId }) => packId,
+    ),
+  );

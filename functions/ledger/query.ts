@@ -7,9 +7,10 @@ import { readValue, readValues } from '../storage/values';
 import { emptyTally, foldLines, type Selection, type Tally } from './fold';
 import { volumesHolding, type Ledger, type StatementRecord } from './ledger';
 import type { Lines } from './lines';
+import { fewestSummaries } from './pastRollups';
 import { foldSummary, partTotals, spanStamps, yearSpanOf, type Summary } from './summary';
 import { addFigures } from './sums';
-import { findBlocks, summaryAddress } from './volume';
+import { findBlocks } from './volume';
 
 /** Bounds what one request holds in memory. */
 const BLOCKS_AT_ONCE = 64;
@@ -46,7 +47,7 @@ export function reportedSpan({ statements, media }: Pick<LedgerQuery, 'statement
   return blocks.reduce((a, b) => ({ first: Math.min(a.first, b.first), last: Math.max(a.last, b.last) }));
 }
 
-/** A span's rollup where the query has all of its statements, and otherwise their own summaries. */
+/** A span's rollup where the query has all of its statements, and otherwise the summaries of those that it has. */
 function summariesOf({ ledger, statements, media, range }: LedgerQuery, { byYear = false } = {}) {
   function isNeeded(span: string) {
     const year = spanStamps(yearSpanOf(span));
@@ -58,9 +59,8 @@ function summariesOf({ ledger, statements, media, range }: LedgerQuery, { byYear
     if (!media.includes(medium) || !isNeeded(span)) return [];
     const contributes = (statement: StatementRecord) =>
       statement.currency === currency && statement.volume.media[medium].spans.includes(span);
-    const wanted = statements.filter(contributes);
-    if (wanted.length === ledger.statements.filter(contributes).length) return [rollup];
-    return volumesHolding(wanted, ledger.bundles).map((volume) => summaryAddress(volume, medium, span));
+    const hasAll = statements.filter(contributes).length === ledger.statements.filter(contributes).length;
+    return hasAll ? [rollup] : fewestSummaries(ledger, statements, rollup);
   });
 }
 

@@ -17,6 +17,8 @@ export interface Rollup extends ItemAddress {
   madeFrom: string;
 }
 
+export const digestOfSummaries = (addresses: readonly ItemAddress[]) => digestOf(JSON.stringify(addresses));
+
 /** The rollups that these volumes call for, each with the summaries that go into it. */
 export function planRollups(volumes: readonly Volume[]) {
   const summaries = volumes.flatMap((volume) =>
@@ -29,18 +31,20 @@ export function planRollups(volumes: readonly Volume[]) {
   );
   return Object.values(groupBy(summaries, ({ scope }) => JSON.stringify(scope))).map((group) => {
     const addresses = group.map(({ address }) => address);
-    return { ...group[0]!.scope, madeFrom: digestOf(JSON.stringify(addresses)), addresses };
+    return { ...group[0]!.scope, madeFrom: digestOfSummaries(addresses), addresses };
   });
 }
 
-/** The rollups for these volumes. One that exists already is used again, and a lone summary is its own. */
+export type RollupPlan = ReturnType<typeof planRollups>[number];
+
+/** Makes the planned rollups. One that exists already is used again, and a lone summary is its own. */
 export async function rollUp(
   backend: Backend,
   ownerId: string,
-  volumes: readonly Volume[],
+  planned: readonly RollupPlan[],
   existing: readonly Rollup[],
 ) {
-  const plans = planRollups(volumes).map(({ addresses, ...plan }) => ({
+  const plans = planned.map(({ addresses, ...plan }) => ({
     plan,
     addresses,
     ready:

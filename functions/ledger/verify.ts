@@ -1,4 +1,4 @@
-import { isEqual, pick } from 'es-toolkit';
+import { intersectionBy, isEqual, pick } from 'es-toolkit';
 import pMap from 'p-map';
 import type { Backend } from '../backend';
 import type { Member } from '../members/member';
@@ -6,6 +6,7 @@ import { readValue, readValues } from '../storage/values';
 import { settleStatement } from './content';
 import { volumesHolding, type Ledger, type StatementRecord } from './ledger';
 import type { Lines } from './lines';
+import { planPastRollups } from './pastRollups';
 import { missingReferences } from './references';
 import { planRollups, spellingsIn } from './rollups';
 import { mergeSummaries, type Summary } from './summary';
@@ -51,9 +52,11 @@ export async function ledgerDifferences(backend: Backend, member: Member, ledger
       volumeDifferences(backend, bundle, await readVolumes(backend, volumesHolding(statements, []))),
     );
   }
-  for (const plan of planRollups(volumesHolding(ledger.statements, ledger.bundles))) {
+  const { rollups, pastRollups = [] } = ledger;
+  const pastPlans = intersectionBy(planPastRollups(ledger), pastRollups, ({ madeFrom }) => madeFrom);
+  for (const plan of [...planRollups(volumesHolding(ledger.statements, ledger.bundles)), ...pastPlans]) {
     await check(`The ${plan.medium} rollup of ${plan.span} in ${plan.currency}`, async () => {
-      const rollup = ledger.rollups.find(({ madeFrom }) => madeFrom === plan.madeFrom);
+      const rollup = [...rollups, ...pastRollups].find(({ madeFrom }) => madeFrom === plan.madeFrom);
       if (!rollup) return ['is missing'];
       const expected = mergeSummaries(await readValues<Summary>(backend, plan.addresses));
       const kept = mergeSummaries([await readValue<Summary>(backend, rollup)]);

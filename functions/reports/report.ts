@@ -19,12 +19,9 @@ function choosePeriod({ from, to }: Partial<Period>, latest: string): Period {
   return from || to ? { from: from ?? ALL_TIME.from, to: to ?? ALL_TIME.to } : yearPeriod(yearOf(latest));
 }
 
-/** What the broadcast and the online report have in common. */
-export async function openReport(context: MemberContext, medium: Medium, filter: ReportFilter) {
-  const [anyTime, labels] = await Promise.all([
-    toLedgerQuery(context, { medium, tag: filter.tag, party: filter.party }),
-    readIndex(context, 'labels'),
-  ]);
+/** Adds up a report's period, and the same period a year earlier. */
+async function tallyPeriods(context: MemberContext, medium: Medium, filter: ReportFilter) {
+  const anyTime = await toLedgerQuery(context, { medium, tag: filter.tag, party: filter.party });
   const span = reportedSpan(anyTime);
   const reported = span && { from: toPlayedAt(span.first), to: toPlayedAt(span.last) };
   const period = choosePeriod(filter, reported?.to ?? today(context));
@@ -39,22 +36,33 @@ export async function openReport(context: MemberContext, medium: Medium, filter:
     return Promise.all([tallyOf(anyCurrency), tallyOf(earlier.query)]);
   }
   const [{ currency, currencies }, [tally, earlierTally]] = await Promise.all([choosing, tallyBoth()]);
+  const scope = { ...period, currency, currencies, reported };
+  return {
+    scope,
+    earlierScope: earlier.scope,
+    query: inCurrency(anyCurrency, currency),
+    tally,
+    earlierTally,
+  };
+}
 
-  const query = inCurrency(anyCurrency, currency);
-  const scale = scaleFor(medium, currency);
+/** What the broadcast and the online report have in common. */
+export async function openReport(context: MemberContext, medium: Medium, filter: ReportFilter) {
+  const [{ scope, earlierScope, query, tally, earlierTally }, labels] = await Promise.all([
+    tallyPeriods(context, medium, filter),
+    readIndex(context, 'labels'),
+  ]);
+  const scale = scaleFor(medium, scope.currency);
   const standings = standingsOf(tally, labels, query.ledger.spellings);
   const earlierStandings = standingsOf(earlierTally, labels, query.ledger.spellings);
   const movers = (by: Ranking) => moversBetween(earlierStandings[by](), standings[by](), scale);
   const [total, earlierTotal] = [tally.months.total(), earlierTally.months.total()];
   const head: ReportHead = {
-    ...period,
-    currency,
-    currencies,
+    ...scope,
     lines: total.lines,
-    reported,
     commonTags: labels.commonTags,
     comparison: {
-      ...earlier.scope,
+      ...earlierScope,
       count: earlierTotal.count,
       amountCents: scale.cents(earlierTotal),
       songs: movers('song'),

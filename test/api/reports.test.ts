@@ -1,6 +1,9 @@
 import { range } from 'es-toolkit';
-import { dateOf, quarterOf, yearBefore } from '@domain/calendar';
-import { importSongs, memberWithSong, newMember, publishLines } from '../support/society';
+import { dateOf, quarterOf, twoDigits, yearBefore } from '@domain/calendar';
+import { withdrawStatement } from '@domain/calls/office/statements';
+import { startInstance } from '../support/instance';
+import { differencesOf } from '../support/records';
+import { importSongs, memberWithSong, newMember, office, publishLines } from '../support/society';
 
 const TODAY = dateOf(new Date());
 const YEAR = 'from=2020-01-01&to=2020-12-31';
@@ -89,6 +92,32 @@ it('compares with the year before as it had been reported a year ago', async () 
     rose: [{ country: 'ES', count: 13, before: { count: 10 } }],
     fell: [{ country: 'IT', count: 0, before: { count: 4 } }],
   });
+});
+
+it('reads the year before from few documents, and follows changes to its old statements', async () => {
+  const playsIn = (month) => [{ playedAt: '2019-01', count: 2 ** month }];
+  const member = await memberWithPlays([{}], { issuedOn: '2020-04-01' });
+  for (const month of range(1, 13))
+    await member.publish(`M${month}`, playsIn(month), { issuedOn: `2019-${twoDigits(month)}-10` });
+  async function yearBeforeOn(day) {
+    let reads = 0;
+    const instance = await startInstance({
+      now: () => new Date(day),
+      onRead: (documents) => (reads += documents),
+    });
+    const { body } = await instance
+      .callAs(member, 'GET', `/reports/broadcast?${YEAR}`)
+      .finally(instance.stop);
+    return { plays: body.comparison.count, reads };
+  }
+
+  expect(await yearBeforeOn('2020-11-20')).toEqual({ plays: 2 ** 12 - 2, reads: 7 });
+  expect(await yearBeforeOn('2020-07-09')).toMatchObject({ plays: 2 ** 7 - 2 });
+
+  await office.send(withdrawStatement, { member: member.email, ref: 'M2' });
+  await member.publish('backdated', playsIn(0), { issuedOn: '2019-05-20' });
+  expect(await yearBeforeOn('2020-11-20')).toEqual({ plays: 2 ** 12 - 2 - 4 + 1, reads: 7 });
+  expect(await differencesOf(member)).toEqual([]);
 });
 
 it('maps the hours on air from plays whose minute is known, and ranks their shows', async () => {
