@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit';
 import type { App } from 'firebase-admin/app';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import {
   errorAnswerSchema,
   toRequest,

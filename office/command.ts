@@ -1,5 +1,5 @@
 import { InvalidArgumentError, Option, type CommandUnknownOpts } from '@commander-js/extra-typings';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { memberKeySchema } from '@domain/calls/fields';
 import { Refusal } from '@domain/refusal';
 

@@ -1,6 +1,6 @@
 // The back office's production entry point. Its settings come from the environment, and then from the app's .env.
 import { existsSync } from 'node:fs';
-import { z } from 'zod';
+import * as z from 'zod';
 import { runOffice } from './cli';
 
 const settingsSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LOCALES } from '../locales';
 import { defineCall } from './call';
 import { emailSchema, nameSchema, noFields } from './fields';

@@ -1,5 +1,5 @@
 import { isNil } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** One HTTP call. Client and server both take their types and checks from it. */
 export interface Call<Input extends z.ZodType = z.ZodType, Output extends z.ZodType = z.ZodType> {

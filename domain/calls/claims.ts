@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { monthOf } from '../calendar';
 import { CLAIM_STATUSES } from '../claims';
 import { isPlayedAt } from '../playTime';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineCall, fileAnswerSchema } from './call';
 import { byId, cursorField, idSchema, nameSchema, pageOf, reasonSchema } from './fields';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ALL_TIME, FIRST_YEAR, isWithin, LAST_YEAR, type Period } from '../calendar';
 import { isCountry } from '../countries';
 import { readIpi, readIsrc, readIswc } from '../identifiers';

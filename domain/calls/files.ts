@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { partCount } from '../attachments';
 import { LIMITS } from '../limits';
 import { bytesSchema, defineCall, fileAnswerSchema } from './call';

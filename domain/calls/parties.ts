@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { SHARE_ROLES } from '../shares';
 import { defineCall } from './call';

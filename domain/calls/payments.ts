@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { PAYMENT_STATES } from '../payments';
 import { defineCall, fileAnswerSchema } from './call';
 import { byId, cursorField, moneySchema, pageOf } from './fields';

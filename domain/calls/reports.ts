@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CHANNEL_TYPES } from '../usage';
 import { defineCall } from './call';
 import { cursorField, pageOf, periodInOrder, tagSchema } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CHANNEL_TYPES, MEDIA } from '../usage';
 import { defineCall, fileAnswerSchema } from './call';
 import {

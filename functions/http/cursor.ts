@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { PAGE_SIZE } from '@domain/limits';
 import { Refusal } from '@domain/refusal';
 import { digestOf } from '../storage/digest';

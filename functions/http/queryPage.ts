@@ -1,5 +1,5 @@
 import type { OrderByDirection, Query } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '@domain/calls/fields';
 import { PAGE_SIZE } from '@domain/limits';
 import { readCursor, writeCursor } from './cursor';

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Courier } from './courier';
 
 const TIMEOUT_MS = 20_000;

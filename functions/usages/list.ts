@@ -1,5 +1,5 @@
 import { memoize, pick } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Received } from '@domain/calls/call';
 import type { listUsages, Usage } from '@domain/calls/usages';
 import { PAGE_SIZE } from '@domain/limits';

@@ -24,7 +24,7 @@ test.each(leavesOf(createOfficeProgram({ signIn() {} }), ''))(
 
 test('a slip in an option ends the process with a failure, and with JSON too', () => {
   const command = 'statement publish lines.csv --period 2026-03-31..2026-01-01 --json';
-  const { status, stdout } = spawnSync('node', ['office/start.mjs', 'office/main.ts', ...command.split(' ')]);
+  const { status, stdout } = spawnSync('node', ['office/start.js', 'office/main.ts', ...command.split(' ')]);
   expect([status, JSON.parse(stdout)]).toEqual([
     1,
     { code: 'invalid', message: expect.stringContaining('two dates in order') },

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 let folder;
 const start = async (...args) =>
-  (await promisify(execFile)('node', ['office/start.mjs', `${folder}/entry.ts`, ...args])).stdout.trim();
+  (await promisify(execFile)('node', ['office/start.js', `${folder}/entry.ts`, ...args])).stdout.trim();
 
 beforeEach(() => {
   mkdirSync('.local', { recursive: true });

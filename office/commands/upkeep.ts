@@ -1,6 +1,6 @@
 import type { Command } from '@commander-js/extra-typings';
 import { isNil, isString, sumBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { listMembers } from '@domain/calls/office/members';
 import { listAudit, prune, verifyMember, type AuditRecord } from '@domain/calls/office/upkeep';
 import type { OfficeClient } from '../client';

@@ -1,6 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { attempt, merge, omit } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Refusal } from '@domain/refusal';
 import { DATE_ORDERS, DECIMAL_MARKS, type ReadingOptions } from './options';
 

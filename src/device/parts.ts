@@ -1,7 +1,7 @@
 import type { Persistence } from 'firebase/auth';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { FileAnswer } from '@domain/calls/call';
 import type { Biometrics } from './biometrics';
 

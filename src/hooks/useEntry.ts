@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The props of a form's field. `rule` is its error, shown from the first try to submit until it is mended. */
 export function useEntry<Fields extends FieldValues, Checked>(

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { once } from 'es-toolkit';
 import { useMemo } from 'react';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { failureCodeOf } from '@/services/failure';
 import { fetchAndSave, savedAnswer } from '@/services/savedAnswers';
 import { send } from '@/services/server';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { attempt, noop, partition, sortBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { failureCodeOf } from './failure';
 
 // Answers on the device, one key each. They are read in before the first screen, so that it opens at once.

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { omit } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { songDraftSchema, type SongDraft } from '@/utils/songDraft';

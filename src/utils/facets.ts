@@ -1,5 +1,5 @@
 import { xorBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { tagSchema } from '@domain/calls/fields';
 import { tagKey, tagLabel } from '@domain/tags';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { SHARE_ROLES } from '@domain/shares';
 
 export const WIZARD_STEPS = ['stepSong', 'stepParties', 'stepRelease', 'stepSign'] as const;

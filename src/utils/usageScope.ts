@@ -1,5 +1,5 @@
 import { attempt, omit } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ALL_TIME } from '@domain/calendar';
 import type { Ranking } from '@domain/calls/reports';
 import { usageFilterSchema } from '@domain/calls/usages';

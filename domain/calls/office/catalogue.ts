@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_DURATION_SEC } from '../../duration';
 import { LIMITS } from '../../limits';
 import { SHARE_ROLES } from '../../shares';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CLAIM_STATUSES, CLAIM_VERDICTS } from '../../claims';
 import { defineCall } from '../call';
 import { claimSchema } from '../claims';

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { PAYMENT_LIMITS, PAYMENT_MOVES, type PaymentMove } from '../../payments';
 import { defineCall } from '../call';
 import {

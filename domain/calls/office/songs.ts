@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { SONG_STATUSES } from '../../songStatus';
 import { defineCall } from '../call';
 import { getDocumentFile, songDocumentSchema } from '../documents';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { Words } from '@/components/basics/Words';
 import { PillButton } from '@/components/controls/PillButton';
 import { TextField } from '@/components/controls/TextField';

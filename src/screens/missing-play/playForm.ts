@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readClockTime } from '@/utils/clockTime';
 import { heardPlaySchema } from '@domain/calls/claims';
 import { dateSchema } from '@domain/calls/fields';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { PillButton } from '@/components/controls/PillButton';
 import { EmailField, PasswordField } from '@/components/entrance/CredentialFields';
 import { useSoleEntry } from '@/hooks/useEntry';

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Callout } from '@/components/basics/Callout';
 import { PillButton } from '@/components/controls/PillButton';
 import { TextButton } from '@/components/controls/TextButton';

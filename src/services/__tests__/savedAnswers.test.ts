@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range, sumBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { savedEntry } from '../../../test/support/savedAnswers';
 import { CallFailure } from '../failure';
 import { fetchAndSave, openSavedAnswers, savedAnswer } from '../savedAnswers';

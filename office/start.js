@@ -1,7 +1,6 @@
 // Runs the entry point named first from a bundle, which starts in half the time that its sources do.
-import { readdirSync, renameSync, statSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { dirname, join, resolve } from 'node:path';
+const { readdirSync, renameSync, statSync } = require('node:fs');
+const { dirname, join, resolve } = require('node:path');
 
 const [entry] = process.argv.splice(2, 1);
 const bundle = resolve('.local/bundles', `${entry}.cjs`);
@@ -11,10 +10,9 @@ const filesIn = (folder) => readdirSync(folder, { recursive: true }).map((name) 
 
 const sources = ['node_modules/.package-lock.json', ...['office', 'domain', dirname(entry)].flatMap(filesIn)];
 if (Math.max(...sources.map(changedAt)) >= changedAt(bundle)) {
-  const { build } = await import('esbuild');
   // Another command may be starting at the same moment, and must not find half a bundle.
   const unfinished = `${bundle}.${process.pid}`;
-  await build({
+  require('esbuild').buildSync({
     entryPoints: [entry],
     outfile: unfinished,
     external: ['firebase', 'firebase-admin', 'read-excel-file'],
@@ -25,4 +23,4 @@ if (Math.max(...sources.map(changedAt)) >= changedAt(bundle)) {
   });
   renameSync(unfinished, bundle);
 }
-createRequire(import.meta.url)(bundle);
+require(bundle);
