@@ -4,6 +4,7 @@ import { memoize } from 'es-toolkit';
 
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2199;
+const CODE_OF_ZERO = '0'.charCodeAt(0);
 
 /** Both ends are included. */
 export interface Period {
@@ -16,18 +17,26 @@ export const twoDigits = (value: number) => String(value).padStart(2, '0');
 /** The date in UTC, which is the server's today. */
 export const dateOf = (moment: Date) => moment.toISOString().slice(0, 10);
 
-export const yearOf = (date: string) => Number(date.slice(0, 4));
+/** The number in a stretch of a date, or 0 past its end. It makes no string, as every line's time comes through it. */
+export function digitsIn(date: string, start: number, end: number) {
+  let number = 0;
+  for (let at = start; at < Math.min(end, date.length); at++)
+    number = number * 10 + date.charCodeAt(at) - CODE_OF_ZERO;
+  return number;
+}
+
+export const yearOf = (date: string) => digitsIn(date, 0, 4);
 
 export const monthOf = (date: string) => date.slice(0, 7);
 
 /** Months since January of the first year. */
-export const monthNumber = (date: string) => (yearOf(date) - FIRST_YEAR) * 12 + Number(date.slice(5, 7)) - 1;
+export const monthNumber = (date: string) => (yearOf(date) - FIRST_YEAR) * 12 + digitsIn(date, 5, 7) - 1;
 
 export const monthAt = memoize((number: number) => monthOf(dateOf(new Date(Date.UTC(FIRST_YEAR, number)))));
 
 export const shiftMonth = (month: string, by: number) => monthAt(monthNumber(month) + by);
 
-export const quarterOf = (date: string) => `${yearOf(date)}-Q${Math.ceil(Number(date.slice(5, 7)) / 3)}`;
+export const quarterOf = (date: string) => `${yearOf(date)}-Q${Math.ceil(digitsIn(date, 5, 7) / 3)}`;
 
 const lastDayOf = (month: string) => dateOf(new Date(Date.UTC(FIRST_YEAR, monthNumber(month) + 1, 0)));
 

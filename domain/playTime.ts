@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 import {
+  digitsIn,
   FIRST_YEAR,
   LAST_YEAR,
   monthAt,
@@ -27,10 +28,8 @@ export interface StampRange {
 }
 
 export function toStamp(playedAt: string): number {
-  const day = Number(playedAt.slice(8, 10));
-  const slot =
-    playedAt.length > 10 ? Number(playedAt.slice(11, 13)) * 60 + Number(playedAt.slice(14)) + 1 : 0;
-  return monthNumber(playedAt) * SLOTS_PER_MONTH + day * SLOTS_PER_DAY + slot;
+  const slot = playedAt.length > 10 ? digitsIn(playedAt, 11, 13) * 60 + digitsIn(playedAt, 14, 16) + 1 : 0;
+  return monthNumber(playedAt) * SLOTS_PER_MONTH + digitsIn(playedAt, 8, 10) * SLOTS_PER_DAY + slot;
 }
 
 export const monthOfStamp = (stamp: number) => Math.floor(stamp / SLOTS_PER_MONTH);
@@ -52,7 +51,7 @@ const PLAYED_AT = /^\d{4}-(0[1-9]|1[0-2])(-(0[1-9]|[12]\d|3[01])(T([01]\d|2[0-3]
 
 export function isPlayedAt(text: string): boolean {
   if (!PLAYED_AT.test(text) || yearOf(text) < FIRST_YEAR || yearOf(text) > LAST_YEAR) return false;
-  const day = Number(text.slice(8, 10));
+  const day = digitsIn(text, 8, 10);
   return day <= 28 || new Date(Date.UTC(FIRST_YEAR, monthNumber(text), day)).getUTCDate() === day;
 }
 

@@ -36,7 +36,12 @@ export function toIntegers(values: Integers | number[]): Integers {
 
 export const lineCount = (lines: Lines) => lines.stamp.length;
 
-export const rowNumbers = (length: number) => new Int32Array(length).map((_, row) => row);
+export function rowNumbers(length: number, isWanted: (row: number) => unknown = () => true) {
+  const rows = new Int32Array(length);
+  let found = 0;
+  for (let row = 0; row < length; row++) if (isWanted(row)) rows[found++] = row;
+  return rows.subarray(0, found);
+}
 
 function valuesAt(column: Integers, rows: Integers): Integers {
   const values = column instanceof Int32Array ? new Int32Array(rows.length) : new Float64Array(rows.length);

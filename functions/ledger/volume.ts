@@ -1,4 +1,4 @@
-import { groupBy, mapValues, range } from 'es-toolkit';
+import { groupBy, mapValues, range, uniq } from 'es-toolkit';
 import { monthAt, quarterOf } from '@domain/calendar';
 import { monthOfStamp, monthStamps, overlaps, type StampRange } from '@domain/playTime';
 import { MEDIA, mediumOf, type Medium } from '@domain/usage';
@@ -35,7 +35,18 @@ const itemName = (medium: Medium, kind: 'block' | 'summary' | 'index', which: nu
 
 const rangeOf = ({ stamp }: Lines): StampRange => ({ first: stamp[0]!, last: stamp.at(-1)! });
 
-function summariseBlocks(blocks: readonly Lines[], months: readonly number[]) {
+/** The months that lines in time order fall in. */
+function monthsOf({ stamp }: Lines) {
+  const months: number[] = [];
+  for (let row = 0; row < stamp.length; row++) {
+    const month = monthOfStamp(stamp[row]!);
+    if (month !== months.at(-1)) months.push(month);
+  }
+  return months;
+}
+
+function summariseBlocks(blocks: readonly Lines[]) {
+  const months = uniq(blocks.flatMap(monthsOf));
   const quarters = mapValues(
     groupBy(months, (month) => quarterOf(monthAt(month))),
     (own) =>
@@ -55,12 +66,11 @@ function summariseBlocks(blocks: readonly Lines[], months: readonly number[]) {
 
 function layOutMedium(lines: Lines, medium: Medium) {
   const isOfMedium = lines.sourceKeys.map((key) => mediumOf(channelTypeOf(key)) === medium);
-  const rows = rowNumbers(lineCount(lines)).filter((row) => isOfMedium[lines.source[row]!]);
+  const rows = rowNumbers(lineCount(lines), (row) => isOfMedium[lines.source[row]!]);
   const blocks = range(0, rows.length, LINES_PER_BLOCK).map((start) =>
     pickLines(lines, rows.subarray(start, start + LINES_PER_BLOCK)),
   );
-  const months = [...new Set(rows.map((row) => monthOfStamp(lines.stamp[row]!)))];
-  const summaries = summariseBlocks(blocks, months);
+  const summaries = summariseBlocks(blocks);
 
   const items: Record<string, unknown> = {};
   for (const [number, block] of blocks.entries()) items[itemName(medium, 'block', number)] = block;

@@ -8,37 +8,42 @@ const ERROR_VALUE = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL)!)$/;
 const TEXT_GUARD = /^'(?=[=+\-@])|^="(.*)"$/;
 const MAY_BE_UNTIDY = /[^ -~]|^[ '=]| ( |$)/;
 /** Figures that are this varied hardly ever repeat, so looking them up costs more than it saves. */
-const FIGURES_LOOKED_UP = 50_000;
+const FIGURES_LOOKED_UP = 10_000;
+
+const noCodes = () => Object.create(null) as Record<Cell, number>;
 
 /** A column as it is gathered: each distinct cell once, and for each line its cell's code. */
-export function createCellStore({ inTotalRow }: Pick<Field, 'inTotalRow'>) {
+export class CellStore {
   // An object finds text that was just parsed faster than a Map, and keeps no hold on the text around it.
-  const noCodes = () => Object.create(null) as Record<Cell, number>;
-  let [textCodes, numberCodes] = [noCodes(), noCodes()];
-  const cells: Cell[] = [];
-  let codes = new Int32Array(1024);
+  private textCodes = noCodes();
+  private numberCodes = noCodes();
+  private readonly cells: Cell[] = [];
+  private codes = new Int32Array(1024);
 
-  function codeOf(cell: Cell) {
-    if (typeof cell === 'number') return (numberCodes[cell] ??= cells.push(cell) - 1);
+  constructor(private readonly holdsFigures: boolean) {}
+
+  codeOf(cell: Cell) {
+    const { cells } = this;
+    if (typeof cell === 'number') return (this.numberCodes[cell] ??= cells.push(cell) - 1);
     // A copy lets go of that text too.
-    if (inTotalRow === 'sum' && cells.length > FIGURES_LOOKED_UP) return cells.push(` ${cell}`.slice(1)) - 1;
-    return (textCodes[cell] ??= cells.push(cell) - 1);
+    if (this.holdsFigures && cells.length > FIGURES_LOOKED_UP) return cells.push(` ${cell}`.slice(1)) - 1;
+    return (this.textCodes[cell] ??= cells.push(cell) - 1);
   }
 
-  function put(row: number, cell: Cell) {
-    if (row === codes.length) {
-      const full = codes;
-      codes = new Int32Array(row * 2);
-      codes.set(full);
+  put(row: number, cell: Cell) {
+    if (row === this.codes.length) {
+      const full = this.codes;
+      this.codes = new Int32Array(row * 2);
+      this.codes.set(full);
     }
-    codes[row] = codeOf(cell);
+    this.codes[row] = this.codeOf(cell);
   }
 
-  function finish() {
-    textCodes = numberCodes = noCodes();
+  finish() {
+    const { cells, codes } = this;
+    this.textCodes = this.numberCodes = noCodes();
     return { cells, codeAt: (row: number) => codes[row]! };
   }
-  return { codeOf, put, finish };
 }
 
 interface GatheredColumn {
@@ -59,7 +64,7 @@ export interface Column<Value = unknown> extends GatheredColumn {
 
 /** Reads each distinct cell once. */
 export function readColumn<Value>(
-  { cells: written, codeAt, ...origin }: GatheredColumn,
+  { heading, isInFile, cells: written, codeAt }: GatheredColumn,
   field: Field<Value>,
   conventions: Conventions,
   alias: Record<string, string> = {},
@@ -80,7 +85,8 @@ export function readColumn<Value>(
   });
   const readable = values.map((value) => (value instanceof Unreadable ? undefined : value));
   return {
-    ...origin,
+    heading,
+    isInFile,
     cells,
     values,
     codeAt,

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { range } from 'es-toolkit';
 import { MICRO_DIGITS } from '@domain/money';
 import type { Column } from './column';
 import { Unreadable } from './field';
@@ -13,8 +14,9 @@ export const magnitude = (integer: bigint) => (integer < 0n ? -integer : integer
 export function exactFigures({ values, codeAt }: Column<WrittenNumber>) {
   const decimals = values.map((value) => (value && !(value instanceof Unreadable) ? value.decimal : '0'));
   const scale = decimals.reduce((most, decimal) => Math.max(most, decimalPlaces(decimal)), MICRO_DIGITS);
-  const byCode = decimals.map((decimal) =>
-    BigInt(decimal.replace('.', '') + '0'.repeat(scale - decimalPlaces(decimal))),
+  const factors = range(scale + 1).map((places) => 10n ** BigInt(scale - places));
+  const byCode = decimals.map(
+    (decimal) => BigInt(decimal.replace('.', '')) * factors[decimalPlaces(decimal)]!,
   );
   return {
     scale,

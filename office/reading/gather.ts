@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { Refusal } from '@domain/refusal';
 import { counted } from '../output';
-import { createCellStore } from './column';
+import { CellStore } from './column';
 import { quoted, type FaultList } from './faults';
 import type { FileLayout } from './field';
 import { hasMoreLinesThan, readDelimited } from './files/delimited';
@@ -17,7 +17,13 @@ const WORKBOOK = /\.(xls[xmb]?|ods|numbers)$/i;
 const CELL_LIMIT = `a cell can have at most ${counted(FILE_LIMITS.cellLength, 'character')}`;
 
 function startGathering(sorter: RowSorter, faults: FaultList, separator?: string) {
-  const columns = sorter.columns.map((column) => ({ ...column, store: createCellStore(column) }));
+  const columns = sorter.columns.map(({ name, heading, position, inTotalRow }) => ({
+    name,
+    heading,
+    position,
+    inTotalRow,
+    store: new CellStore(inTotalRow === 'sum'),
+  }));
   const lineNumbers: number[] = [];
   const totals: StatedTotal[] = [];
   const taker: RowTaker = {

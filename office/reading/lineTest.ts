@@ -20,12 +20,14 @@ export function lineTest(describing: readonly { position: number; required?: boo
   const needed = describing.filter(({ required }) => required).map(({ position }) => position);
 
   return (row: readonly Cell[]) => {
+    const hasAllNeeded = needed.every((at) => isFilled(row[at]));
+    if (hasAllNeeded && needed.length > 1) return true;
     const first = positions.find((at) => isFilled(row[at]));
     if (first === undefined) {
       return positions.length === 0 && row.some(isFilled) && !row.some(isTotalWord);
     }
     // With all that a line needs, "Total Recall" is a song. With none of it, "Total for May" is a total.
-    if (needed.every((at) => isFilled(row[at]))) {
+    if (hasAllNeeded) {
       return positions.some((at) => at !== first && isFilled(row[at])) || !isTotalWord(row[first]);
     }
     if (needed.some((at) => isFilled(row[at]) && !hasTotalWord(row[at]))) return true;

@@ -31,6 +31,7 @@ export function createRowSorter({ rows: top }: RowBatch, finder: HeaderFinder, l
   if (headerLine === 0) throw finder.refusalOf(top);
   const header = top[headerLine - 1]!;
   const columns = finder.positionsIn(header).map((found) => ({ ...found, ...fields[found.name] }));
+  const positions = columns.map(({ position }) => position);
   const isLine = lineTest(columns.filter(({ inTotalRow }) => !inTotalRow));
   let line = 0;
   let lines = 0;
@@ -38,7 +39,7 @@ export function createRowSorter({ rows: top }: RowBatch, finder: HeaderFinder, l
   let first: { line: number; width: number } | undefined;
 
   /** Pages that were joined into one file each bring the header again. */
-  const isHeader = (row: Cell[]) => columns.every(({ position }) => row[position] === header[position]);
+  const isHeader = (row: Cell[]) => positions.every((at) => row[at] === header[at]);
 
   /** A lone cell under a total, such as "End of report". */
   const isFootnote = (row: Cell[]) => isUnderTotal && row.filter(isFilled).length === 1;

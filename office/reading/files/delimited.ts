@@ -9,7 +9,7 @@ import type { HeaderFinder } from '../header';
 import { FILE_LIMITS, MEGABYTE } from '../limits';
 import type { RowBatch } from '../rows';
 
-const PIECE_BYTES = MEGABYTE / 8;
+const PIECE_BYTES = MEGABYTE / 16;
 const NOT_UTF8 =
   'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8" or as an .xlsx workbook.';
 
