@@ -3,7 +3,7 @@ import { quarterOf } from '@domain/calendar';
 import { volumesHolding, type Ledger, type StatementRecord } from './ledger';
 import { digestOfSummaries, planRollups, type Rollup } from './rollups';
 import { yearSpanOf } from './summary';
-import { summaryAddress } from './volume';
+import { hasSummary, summaryAddress } from './volume';
 
 // A report looks at the year before as it was reported a year ago, which no present rollup holds. A past
 // rollup is a year's rollup as it stood when a quarter ended. It is found by the digest of its summaries.
@@ -36,12 +36,12 @@ export function planPastRollups({
 export function fewestSummaries(
   { bundles, pastRollups = [] }: Ledger,
   statements: readonly StatementRecord[],
-  { currency, medium, span }: Rollup,
+  rollup: Rollup,
 ) {
   const summariesOf = (some: readonly StatementRecord[]) =>
     volumesHolding(some, bundles)
-      .filter((volume) => volume.currency === currency && volume.media[medium].spans.includes(span))
-      .map((volume) => summaryAddress(volume, medium, span));
+      .filter((volume) => hasSummary(volume, rollup))
+      .map((volume) => summaryAddress(volume, rollup.medium, rollup.span));
   return splitAfter(statements, quartersOfIssue(statements).at(-2)).flatMap((some) => {
     const summaries = summariesOf(some);
     const digest = digestOfSummaries(summaries);

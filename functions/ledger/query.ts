@@ -10,7 +10,7 @@ import type { Lines } from './lines';
 import { fewestSummaries } from './pastRollups';
 import { foldSummary, partTotals, spanStamps, yearSpanOf, type Summary } from './summary';
 import { addFigures } from './sums';
-import { findBlocks } from './volume';
+import { findBlocks, hasSummary } from './volume';
 
 /** Bounds what one request holds in memory. */
 const BLOCKS_AT_ONCE = 64;
@@ -55,10 +55,8 @@ function summariesOf({ ledger, statements, media, range }: LedgerQuery, { byYear
     return takesYear === (span === yearSpanOf(span)) && overlaps(spanStamps(span), range);
   }
   return ledger.rollups.flatMap((rollup) => {
-    const { currency, medium, span } = rollup;
-    if (!media.includes(medium) || !isNeeded(span)) return [];
-    const contributes = (statement: StatementRecord) =>
-      statement.currency === currency && statement.volume.media[medium].spans.includes(span);
+    if (!media.includes(rollup.medium) || !isNeeded(rollup.span)) return [];
+    const contributes = ({ volume }: StatementRecord) => hasSummary(volume, rollup);
     const hasAll = statements.filter(contributes).length === ledger.statements.filter(contributes).length;
     return hasAll ? [rollup] : fewestSummaries(ledger, statements, rollup);
   });

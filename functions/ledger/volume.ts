@@ -98,6 +98,11 @@ export async function writeVolume(backend: Backend, ownerId: string, currency: s
   return { packId, currency, statementIds: lines.statementIds, media } satisfies Volume;
 }
 
+export const hasSummary = (
+  volume: Volume,
+  { currency, medium, span }: { currency: string; medium: Medium; span: string },
+) => volume.currency === currency && volume.media[medium].spans.includes(span);
+
 export const summaryAddress = ({ packId }: Volume, medium: Medium, span: string): ItemAddress => ({
   packId,
   name: itemName(medium, 'summary', span),
