@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { useScreenBack } from '../useAndroidBack';
@@ -11,7 +11,12 @@ test("a screen takes Android's Back only while no other covers it", () => {
     useScreenBack(true, onBack);
     return null;
   }
-  const app = renderRouter({ index: () => null, selecting: Selecting, song: () => null });
+  const app = renderRouter({
+    _layout: () => <Stack />,
+    index: () => null,
+    selecting: Selecting,
+    song: () => null,
+  });
   const isAndroid = Platform.OS === 'android';
   // Opened after launch, so that its handler is asked before the navigator's.
   act(() => router.push('/selecting'));
