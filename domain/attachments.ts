@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { LIMITS, MEGABYTE } from './limits';
 
 /** Small enough that a slow connection sends one part within a call's time limit. */
 export const UPLOAD_PART_BYTES = 512 * 1024;
@@ -21,7 +21,7 @@ const CONTENT_TYPES = new Map([
 
 export const ATTACHMENT_FORMATS = [...CONTENT_TYPES.keys()].join(', ').toUpperCase();
 
-export const ATTACHMENT_MEGABYTES = LIMITS.fileBytes / 1024 / 1024;
+export const ATTACHMENT_MEGABYTES = LIMITS.fileBytes / MEGABYTE;
 
 export const extensionOf = (fileName: string) => /\.(\w+)$/.exec(fileName)?.[1]?.toLowerCase() ?? '';
 

@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const PAGE_SIZE = 50;
 
@@ -9,6 +9,8 @@ export const LIMITS = {
   reasonLength: 1000,
   partiesPerSong: 50,
   songsPerMember: 50_000,
+  /** Of titles, parties, ISRCs and tags, so that the `api` function can always pack a member's songs. */
+  repertoireBytes: 64 * MEGABYTE,
   statementsPerMember: 5000,
   linesPerStatement: 2_000_000,
   /** Distinct combinations of channel, show and country. */

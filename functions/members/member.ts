@@ -12,6 +12,8 @@ export interface RepertoireHead {
   rows: number;
   /** How many of them are in the repertoire now. */
   listed: number;
+  /** What those weigh together. */
+  bytes?: number;
   snapshot: { packId: string; revision: number } | null;
 }
 
@@ -26,7 +28,7 @@ export interface Member extends Account {
 
 export const NO_RIGHTS_DATA = {
   ledgerId: null,
-  repertoire: { revision: 0, rows: 0, listed: 0, snapshot: null },
+  repertoire: { revision: 0, rows: 0, listed: 0, bytes: 0, snapshot: null },
   waitingDocuments: 0,
 } satisfies Partial<Member>;
 

@@ -2,12 +2,12 @@ import { isEqual, pickBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import pMap from 'p-map';
-import { LIMITS } from '@domain/limits';
-import { Refusal } from '@domain/refusal';
+import { requireRoom } from '@domain/repertoireRoom';
 import type { Backend } from '../backend';
 import { memberDocument, toMember, type Member, type RepertoireHead } from '../members/member';
 import { recordOf, stored } from '../storage/documents';
 import { rowCollection, type RepertoireRow, type SongFacts } from './row';
+import { bytesOfRow, sizeOfRepertoire } from './size';
 import { refreshSnapshot } from './snapshot';
 
 const SNAPSHOTS_AT_ONCE = 8;
@@ -20,14 +20,8 @@ export interface OpenRows {
   put: (songId: string, fields: SongFacts & Partial<Pick<RepertoireRow, 'listed' | 'tags'>>) => void;
 }
 
-/** Reads the member and these rows. Like any read, it must come before the transaction's writes. */
+/** Reads a member, once, and these rows. Like any read, it must come before the transaction's writes. */
 type RowOpener = (memberId: string, songIds: readonly string[]) => Promise<OpenRows>;
-
-export function requireRoomForSongs(listed: number) {
-  if (listed > LIMITS.songsPerMember) {
-    throw new Refusal('too_large', `A member can have at most ${LIMITS.songsPerMember} songs.`);
-  }
-}
 
 function rowOpener(
   backend: Backend,
@@ -48,15 +42,19 @@ function rowOpener(
         .map((snapshot) => [snapshot.id, recordOf<RepertoireRow>(snapshot)]),
     );
 
+    const held = await sizeOfRepertoire(backend, member);
+    const added = { songs: 0, bytes: 0 };
+    const head = { ...member.repertoire, revision: member.repertoire.revision + 1 };
+
     const put: OpenRows['put'] = (songId, fields) => {
       const before = rows.get(songId);
       if (before && isEqual(before, { ...before, ...fields })) return;
-      const head = heads.get(memberId) ?? { ...member.repertoire, revision: member.repertoire.revision + 1 };
       const number = before?.number ?? head.rows++;
       const row = { listed: true, tags: [], ...before, ...fields, songId, number, revision: head.revision };
-      head.listed += Number(row.listed) - Number(before?.listed ?? false);
-      requireRoomForSongs(head.listed);
-      heads.set(memberId, head);
+      added.songs += Number(row.listed) - Number(before?.listed ?? false);
+      added.bytes += bytesOfRow(row) - bytesOfRow(before);
+      requireRoom(member.partyName, held, added);
+      heads.set(memberId, { ...head, listed: held.songs + added.songs, bytes: held.bytes + added.bytes });
       rows.set(songId, row);
       // Only what changed is sent, so that hundreds of rows with many parties still fit one commit.
       const changed = pickBy(row, (value, field) => !isEqual(value, before?.[field]));

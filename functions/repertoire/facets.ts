@@ -13,21 +13,29 @@ export interface SongFilter {
 /** Each distinct item with the numbers of the songs that have it, those on most songs first. */
 function songsBy<Item>(
   rows: readonly RepertoireRow[],
-  itemsOf: (row: RepertoireRow) => { key: string; name: string; item: Item }[],
+  itemsOf: (row: RepertoireRow) => Item[],
+  { keyOf, nameOf }: Record<'keyOf' | 'nameOf', (item: Item) => string>,
 ) {
-  const found = rows.flatMap((row) => (row.listed ? itemsOf(row).map((each) => ({ each, row })) : []));
-  return Object.values(groupBy(found, ({ each }) => each.key))
-    .map((same) => ({ ...same[0]!.each, numbers: same.map(({ row }) => row.number) }))
-    .sort((a, b) => b.numbers.length - a.numbers.length || compareNames(a.name, b.name))
-    .map(({ item, numbers }) => ({ ...item, numbers }));
+  const facets = new Map<string, Item & { numbers: number[] }>();
+  for (const row of rows.filter(({ listed }) => listed)) {
+    for (const item of itemsOf(row)) {
+      const key = keyOf(item);
+      if (facets.has(key)) facets.get(key)!.numbers.push(row.number);
+      else facets.set(key, { numbers: [row.number], ...item });
+    }
+  }
+  return [...facets.values()].sort(
+    (a, b) => b.numbers.length - a.numbers.length || compareNames(nameOf(a), nameOf(b)),
+  );
 }
 
 export const facetIndexOf = (rows: readonly RepertoireRow[]) => ({
   songs: rows.length,
-  tags: songsBy(rows, ({ tags }) => tags.map((item) => ({ key: tagKey(item), name: item.value, item }))),
-  parties: songsBy(rows, ({ parties }) =>
-    parties.map(({ id, name }) => ({ key: id, name, item: { id, name } })),
-  ),
+  tags: songsBy(rows, ({ tags }) => tags, { keyOf: tagKey, nameOf: ({ value }) => value }),
+  parties: songsBy(rows, ({ parties }) => parties.map(({ id, name }) => ({ id, name })), {
+    keyOf: ({ id }) => id,
+    nameOf: ({ name }) => name,
+  }),
 });
 
 type FacetIndex = ReturnType<typeof facetIndexOf>;

@@ -1,19 +1,24 @@
+import { sumBy } from 'es-toolkit';
 import type { Received } from '@domain/calls/call';
 import type { ImportedWork, importWorks } from '@domain/calls/office/catalogue';
+import { requireRoom } from '@domain/repertoireRoom';
 import type { OfficeContext } from '../http/callers';
 import { findMember, type Member } from '../members/member';
-import { requireRoomForSongs } from '../repertoire/change';
+import { bytesOfRow, sizeOfRepertoire } from '../repertoire/size';
 import { refreshSnapshot } from '../repertoire/snapshot';
 import { intoCommits } from '../storage/commits';
 import { recordAudit } from '../upkeep/audit';
 import { changeSongs } from './change';
 import { matchWorks, readHolders, requireOwnIdentifiers } from './identities';
 import { workImporter } from './importedSong';
-import { holdersOf, readSong, type SongRecord } from './song';
+import { factsOf, holdersOf, readSong, type SongRecord } from './song';
 
 /** A song is written once, and less than that again for each member who has it. */
 const bytesWritten = (song: SongRecord) =>
   Buffer.byteLength(JSON.stringify(song)) * (1 + holdersOf(song).length);
+
+const bytesInRepertoire = (song: SongRecord | null) =>
+  bytesOfRow(song && { ...factsOf(song), tags: song.firstTags, listed: true });
 
 function countOf(changes: readonly { before: SongRecord | null }[]) {
   const updated = changes.filter(({ before }) => before).length;
@@ -33,15 +38,20 @@ async function planImport(context: OfficeContext, member: Member, works: Importe
   });
   const changes = (await Promise.all(planned)).filter(({ before, after }) => before !== after);
   const songs = changes.map(({ after }) => after);
-  requireRoomForSongs(member.repertoire.listed + countOf(changes).added);
+  const held = await sizeOfRepertoire(context, member);
+  const addedBytes = sumBy(
+    changes,
+    ({ before, after }) => bytesInRepertoire(after) - bytesInRepertoire(before),
+  );
+  requireRoom(member.email, held, { songs: countOf(changes).added, bytes: addedBytes });
   if (songs.length > 0) await requireOwnIdentifiers(context, songs, await readHolders(context, songs));
-  return changes;
+  return { changes, held, addedBytes };
 }
 
 async function writeImport(
   context: OfficeContext,
   member: Member,
-  changes: Awaited<ReturnType<typeof planImport>>,
+  changes: Awaited<ReturnType<typeof planImport>>['changes'],
 ) {
   // The plan's checks hold for as long as the repertoire has only the revisions that this import gave it.
   let { revision } = member.repertoire;
@@ -78,10 +88,10 @@ async function writeImport(
 /** Checks every work before it writes any. If it is stopped between commits, a repeat writes the rest. */
 export async function importCatalogue(context: OfficeContext, input: Received<typeof importWorks>) {
   const member = await findMember(context, input.member);
-  const changes = await planImport(context, member, input.works);
+  const { changes, ...sizes } = await planImport(context, member, input.works);
   if (!input.dryRun) {
     await writeImport(context, member, changes);
     await refreshSnapshot(context, member.id);
   }
-  return { ...countOf(changes), unchanged: input.works.length - changes.length };
+  return { ...countOf(changes), unchanged: input.works.length - changes.length, ...sizes };
 }

@@ -1,17 +1,18 @@
 import { sumBy } from 'es-toolkit';
+import type { Answer } from '@domain/calls/call';
 import { importWorks, listWorks, WORKS_PER_REQUEST, type ImportedWork } from '@domain/calls/office/catalogue';
-import { LIMITS } from '@domain/limits';
 import { Refusal } from '@domain/refusal';
+import { requireRoom } from '@domain/repertoireRoom';
 import { intoRequests, jsonBytes } from '../batches';
 import type { OfficeClient } from '../client';
-import { counted } from '../output';
 import { workThrough } from '../progress';
 import type { ReadingOptions } from '../reading/options';
 import { songMatcher } from '../statements/songs';
 import { readCatalogue } from './works';
 
-/** What the server cannot see in any one request: two works that update one song, and too many in all. */
-async function requireFitTogether(office: OfficeClient, member: string, works: readonly ImportedWork[]) {
+// The server checks each request on its own, so what only shows across requests is checked here.
+
+async function requireDistinctSongs(office: OfficeClient, member: string, works: readonly ImportedWork[]) {
   const standing = await office.list(listWorks, { member });
   const match = songMatcher(standing);
   const updaters = new Map<string, string>();
@@ -23,10 +24,14 @@ async function requireFitTogether(office: OfficeClient, member: string, works: r
       throw new Refusal('invalid', `Works ${twin} and ${workCode} are the same song, by code or ISWC.`);
     updaters.set(songId, workCode);
   }
-  if (standing.length + works.length - updaters.size > LIMITS.songsPerMember) {
-    throw new Refusal('too_large', `${member} would have over ${counted(LIMITS.songsPerMember, 'song')}.`);
-  }
 }
+
+const requireRoomForAll = (member: string, rehearsals: readonly Answer<typeof importWorks>[]) =>
+  rehearsals[0] &&
+  requireRoom(member, rehearsals[0].held, {
+    songs: sumBy(rehearsals, ({ added }) => added),
+    bytes: sumBy(rehearsals, ({ addedBytes }) => addedBytes),
+  });
 
 export async function importCatalogueFile(
   office: OfficeClient,
@@ -44,11 +49,11 @@ export async function importCatalogueFile(
       1,
     );
 
-  if (requests.length > 1) {
-    await requireFitTogether(office, member, all);
-    if (!dryRun) await sendAll('Checking', true);
-  }
-  const answers = await sendAll(dryRun ? 'Checking' : 'Importing', dryRun);
+  const isRehearsed = dryRun || requests.length > 1;
+  if (requests.length > 1) await requireDistinctSongs(office, member, all);
+  const rehearsals = isRehearsed ? await sendAll('Checking', true) : [];
+  requireRoomForAll(member, rehearsals);
+  const answers = dryRun ? rehearsals : await sendAll('Importing', false);
   return {
     works: all.length,
     added: sumBy(answers, ({ added }) => added),

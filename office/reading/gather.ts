@@ -1,4 +1,5 @@
 import { stat } from 'node:fs/promises';
+import { MEGABYTE } from '@domain/limits';
 import { Refusal } from '@domain/refusal';
 import { counted } from '../output';
 import { CellStore } from './column';
@@ -7,7 +8,7 @@ import type { FileLayout } from './field';
 import { hasMoreLinesThan, readDelimited } from './files/delimited';
 import { readWorkbook } from './files/workbook';
 import { createHeaderFinder } from './header';
-import { FILE_LIMITS, MEGABYTE } from './limits';
+import { FILE_LIMITS } from './limits';
 import { hasTotalWord, isFilled } from './lineTest';
 import type { SourceProfile } from './profile';
 import { createRowSorter, type RowBatch, type RowSorter, type RowTaker } from './rows';

@@ -1,4 +1,4 @@
-export const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '@domain/limits';
 
 export const FILE_LIMITS = {
   bytes: 1024 * MEGABYTE,

@@ -21,6 +21,7 @@ function TagEditor({ song: { id, title, tags } }: { song: SongDetail }) {
   const form = useTagForm(tags, useTagEdits());
   const [isSaved, setSaved] = useState(false);
   const saving = useSubmit(() => send(setSongTags, { id, tags: form.tags }), {
+    messages: { too_large: t('repertoireFull') },
     onDone: () => setSaved(true),
   });
   const isChanged = xorBy(form.tags, tags, tagLabel).length > 0;

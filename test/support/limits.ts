@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomFillSync } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { LIMITS } from '../../domain/limits';
 import { startInstance } from './instance';
@@ -6,9 +6,13 @@ import { startInstance } from './instance';
 // The emulator refuses a document over 1 MiB and a commit over this, so a write that succeeds kept within both.
 const COMMIT_LIMIT = 4 * 1024 * 1024;
 
+const IDEOGRAPHS = { first: 0x20000, count: 0xa6d0 };
+
 /** Random characters of four bytes each. */
-export const noise = (length = LIMITS.nameLength) =>
-  String.fromCodePoint(...range(length).map(() => randomInt(0x20000, 0x2a6d0)));
+export function noise(length = LIMITS.nameLength) {
+  const random = randomFillSync(new Uint32Array(length));
+  return String.fromCodePoint(...random.map((number) => IDEOGRAPHS.first + (number % IDEOGRAPHS.count)));
+}
 
 export const fullTags = () => [
   { kind: 'album', value: noise() },

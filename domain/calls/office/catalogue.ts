@@ -51,7 +51,14 @@ export const importWorks = defineCall({
     works: z.array(importedWorkSchema).min(1).max(WORKS_PER_REQUEST),
     dryRun: z.boolean().default(false),
   }),
-  output: z.object({ added: z.int(), updated: z.int(), unchanged: z.int() }),
+  output: z.object({
+    added: z.int(),
+    updated: z.int(),
+    unchanged: z.int(),
+    addedBytes: z.int(),
+    /** The repertoire's size before these works. */
+    held: z.object({ songs: z.int(), bytes: z.int() }),
+  }),
 });
 
 const workIdentitySchema = z.object({

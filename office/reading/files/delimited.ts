@@ -3,10 +3,11 @@ import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { attempt } from 'es-toolkit';
 import Papa from 'papaparse';
+import { MEGABYTE } from '@domain/limits';
 import { Refusal } from '@domain/refusal';
 import { withProgress } from '../../progress';
 import type { HeaderFinder } from '../header';
-import { FILE_LIMITS, MEGABYTE } from '../limits';
+import { FILE_LIMITS } from '../limits';
 import type { RowBatch } from '../rows';
 
 const PIECE_BYTES = MEGABYTE / 16;

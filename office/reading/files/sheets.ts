@@ -1,8 +1,9 @@
 import { mapValues } from 'es-toolkit';
 import { unzipSync, zipSync } from 'fflate';
 import readSheets from 'read-excel-file/node';
+import { MEGABYTE } from '@domain/limits';
 import { Refusal } from '@domain/refusal';
-import { FILE_LIMITS, MEGABYTE } from '../limits';
+import { FILE_LIMITS } from '../limits';
 
 /** What the library would misread in silence, each with a spelling that it reads rightly. */
 const RESPELLINGS = [

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { Words } from '@/components/basics/Words';
 import { PillButton } from '@/components/controls/PillButton';
@@ -18,7 +19,9 @@ interface AnswerSheetProps extends Omit<SheetProps, 'children'> {
 
 /** Asks for the one thing that an answer to a document needs. What is typed is kept if the sheet is closed. */
 export function AnswerSheet({ text, field, rule, action, onAnswer, ...sheet }: AnswerSheetProps) {
+  const { t } = useTranslation();
   const answering = useSubmit((typed: string) => onAnswer(typed).then(sheet.onClose), {
+    messages: { too_large: t('repertoireFull') },
     onDone: () => announce({ kind: 'done', message: action.done }),
   });
   const { entry, handleSubmit } = useSoleEntry(rule.schema, {

@@ -29,7 +29,11 @@ export function useSubmitDraft(slot: string) {
   }
 
   return useSubmit(() => sendDraft().catch(uploadAfresh), {
-    messages: { conflict: t('alreadySubmitted'), unsupported_file: t('chooseFileAgain') },
+    messages: {
+      conflict: t('alreadySubmitted'),
+      unsupported_file: t('chooseFileAgain'),
+      too_large: t('repertoireFull'),
+    },
     onDone(song) {
       if (!song) return;
       discardDraft(slot);

@@ -43,6 +43,7 @@ function TaggingForm({ songs, edits, remove, onRemoveChange, onEnd }: TaggingFor
   const tagging = useSubmit(
     () => send(tagSongs, { songIds: songs.map(({ id }) => id), add: form.tags, remove }),
     {
+      messages: { too_large: t('repertoireFull') },
       onDone() {
         announce({ kind: 'done', message: t('songsTagged', { count: songs.length }) });
         onEnd();
