@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasBeen } from '@/hooks/useHasBeen';
 import { facetKey, toggleFacet, type Facet } from '@/utils/facets';
 import { Chip } from '../controls/Chip';
 import { FACET_KINDS } from './facetKinds';
@@ -10,10 +11,12 @@ import { FacetSheet, type FacetChoice } from './FacetSheet';
 export function FacetOpener(choice: FacetChoice) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  // The sheet reads thousands of saved tags, which the screen must not wait for.
+  const wasOpened = useHasBeen(isOpen);
   return (
     <>
       <Chip icon="options" label={t('tagsAndWriters')} onPress={() => setOpen(true)} />
-      <FacetSheet {...choice} isOpen={isOpen} onClose={() => setOpen(false)} />
+      {wasOpened && <FacetSheet {...choice} isOpen={isOpen} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -14,6 +14,8 @@ import { useScrolling } from './useScrolling';
 import { WhenLoaded } from './WhenLoaded';
 
 const ROW_GAP = 8;
+/** About a screenful. The list lays itself out again after each batch. */
+const FIRST_DRAW = { initialDrawBatchSize: 6 };
 
 interface ListPageProps<Item> extends Omit<PageProps, 'children'> {
   loaded: Paged<{ items: Item[] }>;
@@ -57,6 +59,7 @@ export function ListPage<Item>({ keyOf, renderRow, lead, empty, ...page }: ListP
           data={loaded.data?.items}
           keyExtractor={keyOf}
           numColumns={columns}
+          overrideProps={FIRST_DRAW}
           renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
           ListHeaderComponent={lead ? <View style={[styles.cell, styles.lead]}>{lead}</View> : null}
           ListEmptyComponent={

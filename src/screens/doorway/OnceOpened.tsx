@@ -1,14 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { startTransition, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { TABS } from '@/components/shell/TabBar';
+import { useHasBeen } from '@/hooks/useHasBeen';
 import { WasSeen } from '@/hooks/useWasSeen';
 import { useSessionStore } from '@/store/sessionStore';
-
-function useHasBeen(isNow: boolean) {
-  const [hasBeen, setHasBeen] = useState(isNow);
-  if (isNow && !hasBeen) setHasBeen(true);
-  return hasBeen;
-}
 
 /** Each turn is one background render, so a tap throws away the work on one screen and not on all. */
 function useHasHadTurn(hasStarted: boolean, ownTurn: number) {
