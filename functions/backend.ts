@@ -3,6 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { dateOf } from '@domain/calendar';
 import { createMemory, type Remember } from './storage/memory';
+import type { Pack } from './storage/packs';
 
 const DOCUMENTS_PER_READ = 32;
 
@@ -18,6 +19,8 @@ export interface Backend extends Services {
   remember: Remember;
   /** Documents asked for in the same tick are fetched in one round trip. */
   readDocument: (reference: DocumentReference) => Promise<DocumentSnapshot>;
+  /** By id, the packs of one change that are not written yet. */
+  heldPacks?: Map<string, Pack>;
 }
 
 export function createBackend({ db, auth, now }: Services): Backend {

@@ -1,6 +1,11 @@
+import type { Call } from '@domain/calls/call';
+import { listWorks } from '@domain/calls/office/catalogue';
+import { movePayment, schedulePayment } from '@domain/calls/office/payments';
+import { listStatements, publishStatement, withdrawStatement } from '@domain/calls/office/statements';
 import { LIMITS } from '@domain/limits';
 import type { Backend } from './backend';
 import { claimOfficeRoutes } from './claims/routes';
+import { batchRoute } from './http/batch';
 import { identifyOperator } from './http/callers';
 import { createHttpApp } from './http/httpApp';
 import { memberOfficeRoutes } from './members/routes';
@@ -10,7 +15,17 @@ import { songOfficeRoutes } from './songs/routes';
 import { statementOfficeRoutes } from './statements/routes';
 import { upkeepOfficeRoutes } from './upkeep/routes';
 
-export const officeRoutes = [
+/** What a distribution asks for each of its members. */
+const BATCHED: Call[] = [
+  listWorks,
+  listStatements,
+  publishStatement,
+  withdrawStatement,
+  schedulePayment,
+  movePayment,
+];
+
+const singleRoutes = [
   ...memberOfficeRoutes,
   ...songOfficeRoutes,
   ...statementOfficeRoutes,
@@ -18,6 +33,11 @@ export const officeRoutes = [
   ...registrationOfficeRoutes,
   ...claimOfficeRoutes,
   ...upkeepOfficeRoutes,
+];
+
+export const officeRoutes = [
+  ...singleRoutes,
+  batchRoute(singleRoutes.filter(({ call }) => BATCHED.includes(call))),
 ];
 
 export const createOfficeApi = (backend: Backend) =>

@@ -34,6 +34,33 @@ export class OfficeError extends Error {
   }
 }
 
+export type Send = <C extends Call>(call: C, input: Sent<C>) => Promise<Answer<C>>;
+
+export function sendingThrough(send: Send) {
+  /** For a call that is safe to repeat: rides out a dropped connection or a busy server. */
+  async function sendPatiently<C extends Call>(call: C, input: Sent<C>) {
+    const { default: retry } = await import('p-retry');
+    return retry(() => send(call, input), {
+      retries: RETRIES,
+      shouldRetry: ({ error }) => error instanceof OfficeError && PASSING_FAILURES.includes(error.code),
+    });
+  }
+
+  /** Follows a list to its end, or until it has `most` items. */
+  async function list<C extends PagedCall>(call: C, input: Sent<C>, most = Infinity) {
+    const items: unknown[] = [];
+    let cursor: string | undefined;
+    do {
+      const page: Answer<PagedCall> = await sendPatiently<PagedCall>(call, { ...(input as object), cursor });
+      items.push(...page.items);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor && items.length < most);
+    return items.slice(0, most) as Answer<C>['items'];
+  }
+
+  return { send, sendPatiently, list };
+}
+
 export function createOfficeClient({ officeUrl, signIn }: Deployment) {
   const operator = once(signIn);
 
@@ -59,31 +86,8 @@ export function createOfficeClient({ officeUrl, signIn }: Deployment) {
   const send = async <C extends Call>(call: C, input: Sent<C>) =>
     JSON.parse((await request(call, input)).toString()) as Answer<C>;
 
-  /** For a call that is safe to repeat: rides out a dropped connection or a busy server. */
-  async function sendPatiently<C extends Call>(call: C, input: Sent<C>) {
-    const { default: retry } = await import('p-retry');
-    return retry(() => send(call, input), {
-      retries: RETRIES,
-      shouldRetry: ({ error }) => error instanceof OfficeError && PASSING_FAILURES.includes(error.code),
-    });
-  }
-
-  /** Follows a list to its end, or until it has `most` items. */
-  async function list<C extends PagedCall>(call: C, input: Sent<C>, most = Infinity) {
-    const items: unknown[] = [];
-    let cursor: string | null = null;
-    do {
-      const page: Answer<PagedCall> = await sendPatiently<PagedCall>(call, { ...(input as object), cursor });
-      items.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor && items.length < most);
-    return items.slice(0, most) as Answer<C>['items'];
-  }
-
   return {
-    send,
-    sendPatiently,
-    list,
+    ...sendingThrough(send),
     download: <C extends FileCall>(call: C, input: Sent<C>) => request(call, input),
   };
 }

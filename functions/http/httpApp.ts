@@ -1,13 +1,11 @@
 import { parse as parseQuery } from 'node:querystring';
 import compression from 'compression';
 import express, { type ErrorRequestHandler, type Request, type Response } from 'express';
-import { error as logError } from 'firebase-functions/logger';
 import { FILE_NAME_HEADER, fileAnswerSchema, hasBody, type Call, type FileAnswer } from '@domain/calls/call';
-import { notFound, Refusal, REFUSAL_STATUS } from '@domain/refusal';
+import { notFound, Refusal } from '@domain/refusal';
 import type { Backend } from '../backend';
+import { checkedInput, failureAnswer } from './failures';
 import type { Route } from './route';
-
-const ISSUES_NAMED = 5;
 
 interface HttpAppParts<Context> {
   backend: Backend;
@@ -31,12 +29,7 @@ function readInput(call: Call, request: Request & { rawBody?: Buffer }, requestB
   if ((request.rawBody?.length ?? 0) > requestBytes) {
     throw new Refusal('too_large', `A request may have at most ${requestBytes} bytes.`);
   }
-  const { data, error } = call.input.safeParse({ ...sentFields(call, request), ...request.params });
-  if (!error) return data as never;
-  const causes = error.issues
-    .slice(0, ISSUES_NAMED)
-    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message));
-  throw new Refusal('invalid', causes.join('; '));
+  return checkedInput(call, { ...sentFields(call, request), ...request.params });
 }
 
 function sendAnswer(call: Call, response: Response, answer: unknown) {
@@ -50,13 +43,10 @@ function sendAnswer(call: Call, response: Response, answer: unknown) {
 }
 
 const sendError: ErrorRequestHandler = (thrown: unknown, _request, response, _next) => {
-  const error = thrown instanceof URIError ? new Refusal('invalid', 'The path is not well encoded.') : thrown;
-  if (error instanceof Refusal) {
-    response.status(REFUSAL_STATUS[error.code]).json({ code: error.code, message: error.message });
-  } else {
-    logError(error);
-    response.status(500).json({ code: 'internal', message: 'The server failed. Try again.' });
-  }
+  const { status, error } = failureAnswer(
+    thrown instanceof URIError ? new Refusal('invalid', 'The path is not well encoded.') : thrown,
+  );
+  response.status(status).json(error);
 };
 
 export function createHttpApp<Context>(parts: HttpAppParts<Context>) {

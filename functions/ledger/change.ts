@@ -1,11 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { compact, difference, groupBy, randomInt } from 'es-toolkit';
-import { sumExactly } from '@domain/money';
+import { compact, difference, randomInt } from 'es-toolkit';
 import { Refusal } from '@domain/refusal';
 import type { Backend } from '../backend';
 import { memberDocument, readMember, toMember, type Member } from '../members/member';
 import type { Writer } from '../storage/documents';
-import { keepPacks, releasePacks } from '../storage/packs';
+import { holdingSmallPacks, keepPacks, releasePacks } from '../storage/packs';
 import { writeValues } from '../storage/values';
 import { bundleStatements } from './bundles';
 import { packsOf, readLedger, volumesHolding, type Ledger, type LedgerEntries } from './ledger';
@@ -33,10 +32,6 @@ async function nextEdition(
   const { statements } = entries;
   if (!statements) return { ...before, ...entries };
 
-  // Where all of a currency's lines together stay exact, so does any report over some of them.
-  for (const inCurrency of Object.values(groupBy(statements, ({ currency }) => currency))) {
-    sumExactly(inCurrency.map(({ magnitude }) => magnitude));
-  }
   const bundles = await bundleStatements(backend, ownerId, statements, before.bundles);
   const rollups = await rollUp(
     backend,
@@ -85,17 +80,19 @@ async function tryToPublish(backend: Backend, member: Member, before: Ledger, ch
 /**
  * The only way that statements and payments change. `decide` looks at the current ledger and refuses, or
  * says what is to change. Where the ledger changes meanwhile it is asked again, so its checks always hold.
+ * It writes its packs through the backend that it is given.
  */
 export async function changeLedger<Answer>(
   backend: Backend,
-  memberId: string,
-  decide: (ledger: Ledger) => LedgerChange<Answer> | Promise<LedgerChange<Answer>>,
+  asFound: Member,
+  decide: (ledger: Ledger, changing: Backend) => LedgerChange<Answer> | Promise<LedgerChange<Answer>>,
 ): Promise<Answer> {
+  const changing = holdingSmallPacks(backend);
   for (let attempt = 1; attempt <= ATTEMPTS; attempt++) {
-    const member = await readMember(backend, memberId);
+    const member = attempt === 1 ? asFound : await readMember(backend, asFound.id);
     const ledger = await readLedger(backend, member);
-    const change = await decide(ledger);
-    if (await tryToPublish(backend, member, ledger, change)) return change.answer;
+    const change = await decide(ledger, changing);
+    if (await tryToPublish(changing, member, ledger, change)) return change.answer;
     await pause(randomInt(PAUSE_MS * attempt));
   }
   throw new Refusal('too_often', "This member's ledger is being changed by others. Try again.");

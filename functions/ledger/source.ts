@@ -35,7 +35,17 @@ const isMixedCase = (name: string) => name !== name.toUpperCase() && name !== na
 
 /** Of names that differ only in case, "Spotify" is shown before "SPOTIFY", and that before "spotify". */
 export function chooseSpellings(keys: readonly string[]): Spellings {
-  const names = [...new Set(keys.flatMap((key) => partsOf(key).slice(2)))].sort();
+  const firstSpelt = new Map<string, string>();
+  const contested = new Set<string>();
+  for (const key of keys) {
+    for (const name of partsOf(key).slice(2)) {
+      const folded = name.toLowerCase();
+      const first = firstSpelt.get(folded);
+      if (first === undefined) firstSpelt.set(folded, name);
+      else if (first !== name) contested.add(first).add(name);
+    }
+  }
+  const names = [...contested].sort();
   const chosen = new Map<string, string>();
   for (const name of names) {
     const rival = chosen.get(name.toLowerCase());

@@ -1,8 +1,13 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import DataLoader from 'dataloader';
+import { memoize } from 'es-toolkit';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import type { Account } from '@domain/calls/account';
 import { Refusal } from '@domain/refusal';
 import type { Backend, Services } from '../backend';
 import { recordOf } from '../storage/documents';
+
+/** Firestore's limit for `in`. */
+const VALUES_PER_QUERY = 30;
 
 /** Tells, in the one document that every request reads, whether anything remembered is still current. */
 export interface RepertoireHead {
@@ -32,7 +37,7 @@ export const NO_RIGHTS_DATA = {
   waitingDocuments: 0,
 } satisfies Partial<Member>;
 
-export const memberCollection = ({ db }: Services) => db.collection('users');
+export const memberCollection = ({ db }: Pick<Services, 'db'>) => db.collection('users');
 
 export const memberDocument = (services: Services, memberId: string) =>
   memberCollection(services).doc(memberId);
@@ -45,12 +50,24 @@ export const toMember = (snapshot: DocumentSnapshot): Member => ({
 export const readMember = async (backend: Backend, memberId: string) =>
   toMember(await backend.readDocument(memberDocument(backend, memberId)));
 
+/** Keys that are looked up in the same tick share a query. */
+const lookUpBy = (field: 'email' | 'ipiNumber') =>
+  memoize(
+    (db: Firestore) =>
+      new DataLoader(
+        async (keys: readonly string[]) => {
+          const found = (await memberCollection({ db }).where(field, 'in', keys).get()).docs.map(toMember);
+          return keys.map((key) => found.find((member) => member[field] === key));
+        },
+        { cache: false, maxBatchSize: VALUES_PER_QUERY },
+      ),
+  );
+
+const [byEmail, byIpi] = [lookUpBy('email'), lookUpBy('ipiNumber')];
+
 /** Looks a member up as the back office names them: by e-mail address or IPI. */
-export async function memberKnownAs(services: Services, key: string): Promise<Member | undefined> {
-  const field = key.includes('@') ? 'email' : 'ipiNumber';
-  const [snapshot] = (await memberCollection(services).where(field, '==', key).limit(1).get()).docs;
-  return snapshot && toMember(snapshot);
-}
+export const memberKnownAs = ({ db }: Services, key: string) =>
+  (key.includes('@') ? byEmail : byIpi)(db).load(key);
 
 export async function findMember(services: Services, key: string): Promise<Member> {
   const member = await memberKnownAs(services, key);

@@ -33,7 +33,7 @@ export async function moveOn(context: OfficeContext, order: Order) {
     throw new Refusal('invalid', `on: must not be after today, ${today(context)} in UTC`);
   const member = await findMember(context, order.member);
 
-  return changeLedger<Answer<typeof movePayment>>(context, member.id, ({ payments }) => {
+  return changeLedger<Answer<typeof movePayment>>(context, member, ({ payments }) => {
     const payment = payments.find((candidate) => candidate.ref === ref);
     if (!payment)
       throw new Refusal('not_found', `${member.email} has no payment ${ref}, or it was cancelled.`);

@@ -69,7 +69,7 @@ function requireSchedulable(payment: PaymentRecord, others: readonly PaymentReco
 
 export async function schedule(context: OfficeContext, order: Order) {
   const member = await findMember(context, order.member);
-  return changeLedger<Answer<typeof schedulePayment>>(context, member.id, (ledger) => {
+  return changeLedger<Answer<typeof schedulePayment>>(context, member, (ledger) => {
     const payment = drawUp(member, ledger, order);
     const previous = ledger.payments.find(({ ref }) => ref === order.ref);
     if (previous?.state === 'failed') {

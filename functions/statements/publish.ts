@@ -2,8 +2,9 @@ import { isEqual, once, pick } from 'es-toolkit';
 import type { Answer, Received } from '@domain/calls/call';
 import type { publishStatement, withdrawStatement } from '@domain/calls/office/statements';
 import { LIMITS } from '@domain/limits';
+import { sumExactly } from '@domain/money';
 import { Refusal } from '@domain/refusal';
-import { today } from '../backend';
+import { today, type Backend } from '../backend';
 import type { OfficeContext } from '../http/callers';
 import { changeLedger } from '../ledger/change';
 import { settleStatement } from '../ledger/content';
@@ -39,8 +40,14 @@ const isRepeat = (statement: StatementRecord, id: string, { issuedOn, period }: 
   (!issuedOn || issuedOn === statement.issuedOn) &&
   (!period || isEqual(period, { from: statement.periodStart, to: statement.periodEnd }));
 
-function requirePublishable(ledger: Ledger, id: string, input: Publication, previous?: StatementRecord) {
-  const twin = ledger.statements.find((statement) => statement.id === id && statement !== previous);
+function requirePublishable(
+  ledger: Ledger,
+  { id, currency, magnitude }: Pick<StatementRecord, 'id' | 'currency' | 'magnitude'>,
+  input: Publication,
+  previous?: StatementRecord,
+) {
+  const others = ledger.statements.filter((statement) => statement !== previous);
+  const twin = others.find((other) => other.id === id);
   if (twin) throw new Refusal('conflict', `These lines are already published as statement ${twin.ref}.`);
   if (previous && !input.replace) {
     const difference = previous.id === id ? 'other dates' : 'different content';
@@ -53,6 +60,8 @@ function requirePublishable(ledger: Ledger, id: string, input: Publication, prev
   else if (ledger.statements.length >= LIMITS.statementsPerMember) {
     throw new Refusal('too_large', `A member can have at most ${LIMITS.statementsPerMember} statements.`);
   }
+  // Where all of a currency's lines together stay exact, so does any report over some of them.
+  sumExactly([magnitude, ...others.map((other) => (other.currency === currency ? other.magnitude : 0))]);
 }
 
 export async function publish(context: OfficeContext, input: Publication) {
@@ -60,14 +69,14 @@ export async function publish(context: OfficeContext, input: Publication) {
   const sent = await assembleLines(context, member, input);
   const { facts, span, lines } = settleStatement(member.id, input.currency, sent);
   const { from: periodStart, to: periodEnd } = input.period ?? span;
-  const volume = once(() => writeVolume(context, member.id, input.currency, lines));
+  const volume = once((changing: Backend) => writeVolume(changing, member.id, input.currency, lines));
 
-  return changeLedger<Answer<typeof publishStatement>>(context, member.id, async (ledger) => {
+  return changeLedger<Answer<typeof publishStatement>>(context, member, async (ledger, changing) => {
     const previous = ledger.statements.find(({ ref }) => ref === input.ref);
     if (previous && isRepeat(previous, facts.id, input)) {
       return { answer: { ...describeStatement(member, ledger, previous), outcome: 'unchanged' } };
     }
-    requirePublishable(ledger, facts.id, input, previous);
+    requirePublishable(ledger, facts, input, previous);
 
     const issuedOn = input.issuedOn ?? today(context);
     const head = { ...facts, ref: input.ref, issuedOn, periodStart, periodEnd };
@@ -77,7 +86,7 @@ export async function publish(context: OfficeContext, input: Publication) {
     } as const;
     if (input.dryRun) return { answer };
 
-    const statement = { ...head, volume: await volume() };
+    const statement = { ...head, volume: await volume(changing) };
     return {
       answer,
       entries: { statements: [...ledger.statements.filter((other) => other !== previous), statement] },
@@ -93,7 +102,7 @@ export async function publish(context: OfficeContext, input: Publication) {
 
 export async function withdraw(context: OfficeContext, input: Received<typeof withdrawStatement>) {
   const member = await findMember(context, input.member);
-  return changeLedger(context, member.id, (ledger) => {
+  return changeLedger(context, member, (ledger) => {
     const statement = statementUnder(member, ledger, input.ref);
     requireUnpaid(ledger, statement);
     return {

@@ -1,4 +1,4 @@
-import { chunk, range } from 'es-toolkit';
+import { chunk, range, sumBy } from 'es-toolkit';
 import type { Timestamp } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type { Backend } from '../backend';
@@ -15,6 +15,8 @@ const GRACE_MS = 24 * HOUR_MS;
 const KEEPING_MARGIN_MS = HOUR_MS;
 const CHUNK_BYTES = 900_000;
 const COMMITS_AT_ONCE = 4;
+/** Leaves most of a commit, in bytes and in writes, to the rest of the transaction. */
+const HELD = { bytes: 1_000_000, bytesPerItem: 5000 };
 const PACKS_PER_PRUNE = 200;
 const DELETES_PER_COMMIT = 8;
 
@@ -27,6 +29,11 @@ export interface PackLabel {
   ownerId: string;
   /** What the pack is for, so that an id sent by a caller cannot stand for a pack of another kind. */
   purpose: string;
+}
+
+export interface Pack {
+  label: PackLabel;
+  items: Record<string, Uint8Array>;
 }
 
 interface PackHead extends PackLabel {
@@ -46,23 +53,34 @@ const chunkDocument = (backend: Backend, { packId, name }: ItemAddress, index: n
 
 const endOfGrace = ({ now }: Backend) => new Date(now().getTime() + GRACE_MS);
 
-function chunkBatches(backend: Backend, packId: string, items: Record<string, Uint8Array>) {
-  const writes = Object.entries(items).flatMap(([name, whole]) => {
+function chunkWrites(backend: Backend, packId: string, { items }: Pack) {
+  return Object.entries(items).flatMap(([name, whole]) => {
     const of = Math.max(1, Math.ceil(whole.length / CHUNK_BYTES));
     return range(of).map((index) => ({
       reference: chunkDocument(backend, { packId, name }, index),
       data: stored({ of, bytes: whole.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) }),
     }));
   });
-  return intoCommits(writes, ({ data }) => data.bytes.length).map((commit) =>
-    commit.reduce((batch, { reference, data }) => batch.set(reference, data), backend.db.batch()),
-  );
 }
 
+/** For one change. Its small packs are then written by `keepPacks`, which saves a commit for each. */
+export const holdingSmallPacks = (backend: Backend): Backend => ({ ...backend, heldPacks: new Map() });
+
+const weightOf = ({ items }: Pack) => sumBy(Object.values(items), ({ length }) => length + HELD.bytesPerItem);
+
 /** Writes a new pack and gives its id. */
-export async function writePack(backend: Backend, label: PackLabel, items: Record<string, Uint8Array>) {
-  const head = backend.db.collection('packs').doc();
-  const [first = backend.db.batch(), ...rest] = chunkBatches(backend, head.id, items);
+export async function writePack(backend: Backend, label: PackLabel, items: Pack['items']) {
+  const { db, heldPacks } = backend;
+  const head = db.collection('packs').doc();
+  const pack = { label, items };
+  if (heldPacks && sumBy([pack, ...heldPacks.values()], weightOf) <= HELD.bytes) {
+    heldPacks.set(head.id, pack);
+    return head.id;
+  }
+  const commits = intoCommits(chunkWrites(backend, head.id, pack), ({ data }) => data.bytes.length);
+  const [first = db.batch(), ...rest] = commits.map((commit) =>
+    commit.reduce((batch, { reference, data }) => batch.set(reference, data), db.batch()),
+  );
   // The head goes first, as a chunk without one would never be pruned.
   await first.set(head, stored({ ...label, expiresAt: endOfGrace(backend) })).commit();
   await pMap(rest, (batch) => batch.commit(), { concurrency: COMMITS_AT_ONCE });
@@ -70,6 +88,8 @@ export async function writePack(backend: Backend, label: PackLabel, items: Recor
 }
 
 export async function readItem(backend: Backend, address: ItemAddress): Promise<Buffer> {
+  const held = backend.heldPacks?.get(address.packId)?.items[address.name];
+  if (held) return Buffer.from(held);
   const readChunk = async (index: number) =>
     recordOf<Chunk>(await backend.readDocument(chunkDocument(backend, address, index)));
   const first = await readChunk(0);
@@ -87,7 +107,13 @@ export async function isWaitingPack(backend: Backend, packId: string, label: Pac
 }
 
 export function keepPacks(backend: Backend, writer: Writer, packIds: readonly string[]) {
-  for (const packId of packIds) writer.update(packDocument(backend, packId), { expiresAt: null });
+  for (const packId of packIds) {
+    const held = backend.heldPacks?.get(packId);
+    if (held) {
+      writer.set(packDocument(backend, packId), stored({ ...held.label, expiresAt: null }));
+      for (const { reference, data } of chunkWrites(backend, packId, held)) writer.set(reference, data);
+    } else writer.update(packDocument(backend, packId), { expiresAt: null });
+  }
 }
 
 /** Released packs stay for the grace period, so that a reader who has just found them can finish. */

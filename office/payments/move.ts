@@ -2,8 +2,8 @@ import { listMemberPayments, movePayment } from '@domain/calls/office/payments';
 import { isOutstanding, PAYMENT_MOVES, type PaymentMove } from '@domain/payments';
 import { Refusal } from '@domain/refusal';
 import type { OfficeClient } from '../client';
+import { workThroughMembers } from '../manyMembers';
 import { moneyText, printResult } from '../output';
-import { workThrough } from '../progress';
 import { refusedOutcome, reportDistribution } from './distribution';
 
 interface MoveOptions {
@@ -18,7 +18,8 @@ interface MoveOptions {
 
 export async function movePayments(office: OfficeClient, options: MoveOptions) {
   const { move, ref, on, reason } = options;
-  const moveFor = (member: string) => office.sendPatiently(movePayment, { member, ref, move, on, reason });
+  const moveFor = (member: string, { sendPatiently } = office) =>
+    sendPatiently(movePayment, { member, ref, move, on, reason });
 
   if (options.member) {
     const payment = await moveFor(options.member);
@@ -33,10 +34,10 @@ export async function movePayments(office: OfficeClient, options: MoveOptions) {
 
   const payments = await office.list(listMemberPayments, { ref });
   if (payments.length === 0) throw new Refusal('not_found', `No member has a payment ${ref}.`);
-  const outcomes = await workThrough('Updating', payments, async (payment) =>
+  const outcomes = await workThroughMembers(office, 'Updating', payments, async (payment, batching) =>
     // One that ended by itself, such as a returned transfer, stays as it is while the others move on.
     isOutstanding(payment)
-      ? moveFor(payment.member).catch((error) => refusedOutcome(payment, error))
+      ? moveFor(payment.member, batching).catch((error) => refusedOutcome(payment, error))
       : { ...payment, outcome: `already ${payment.state}` },
   );
   reportDistribution(options, outcomes);

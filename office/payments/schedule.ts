@@ -5,8 +5,8 @@ import { isPayable, netOf } from '@domain/payments';
 import { Refusal } from '@domain/refusal';
 import { tidyText } from '@domain/text';
 import type { OfficeClient } from '../client';
+import { workThroughMembers } from '../manyMembers';
 import { moneyText, printResult } from '../output';
-import { workThrough } from '../progress';
 import type { ReadingOptions } from '../reading/options';
 import { readAdjustmentFile, readTypedAdjustment } from './adjustments';
 import { refusedOutcome, reportDistribution } from './distribution';
@@ -59,9 +59,9 @@ export async function schedulePayments(office: OfficeClient, options: ScheduleOp
   // A run that is meant to finish an interrupted one must not, by a slip, rewrite all that came before.
   const replace = options.replace ?? options.member !== undefined;
   const plans = await planPayments(office, options);
-  const send = ({ member, statements, adjustments }: (typeof plans)[number]) => {
+  const send = ({ member, statements, adjustments }: (typeof plans)[number], { sendPatiently } = office) => {
     const statementRefs = statements.map((statement) => statement.ref);
-    return office.sendPatiently(schedulePayment, {
+    return sendPatiently(schedulePayment, {
       member,
       ref,
       dueDate,
@@ -82,8 +82,8 @@ export async function schedulePayments(office: OfficeClient, options: ScheduleOp
     );
   }
 
-  const outcomes = await workThrough('Scheduling', plans, (plan) =>
-    send(plan).catch((refusal) => {
+  const outcomes = await workThroughMembers(office, 'Scheduling', plans, (plan, batching) =>
+    send(plan, batching).catch((refusal) => {
       const waits = !isPayable(plan) && plan.statements.every(({ paymentRef }) => !paymentRef);
       return { ...refusedOutcome(plan, refusal), ...(waits && { outcome: 'waiting' }) };
     }),

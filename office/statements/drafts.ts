@@ -4,7 +4,6 @@ import { LIMITS } from '@domain/limits';
 import { microsToCents } from '@domain/money';
 import { Refusal } from '@domain/refusal';
 import { counted } from '../output';
-import { workThrough } from '../progress';
 import { exactFigures } from '../reading/exact';
 import { Unreadable } from '../reading/field';
 import { signFits } from '../reading/fields/currencies';
@@ -74,9 +73,11 @@ export async function readStatements(
   const maxLines = options.member ? LIMITS.linesPerStatement : undefined;
   const table = await readTable(path, { ...STATEMENT_LAYOUT, maxLines }, options);
   const { members, memberAt } = await memberFinder(society, table, options.member);
-  const accounts = await workThrough('Fetching songs', uniq(members.filter(isString)), async (member) => ({
+  const known = uniq(members.filter(isString));
+  const works = await society.worksOf(known);
+  const accounts = known.map((member, index) => ({
     member,
-    matcher: songMatcher(await society.worksOf(member)),
+    matcher: songMatcher(works[index]!),
     rows: [] as number[],
   }));
   const accountOf = new Map<unknown, (typeof accounts)[number]>(

@@ -9,7 +9,7 @@ import type { StatementTable } from './layout';
 /** What a file's lines are matched against. */
 export interface Society {
   members: () => Promise<MemberEntry[]>;
-  worksOf: (member: string) => Promise<WorkIdentity[]>;
+  worksOf: (members: string[]) => Promise<WorkIdentity[][]>;
 }
 
 const NO_MEMBER = new Unreadable('not the e-mail address or IPI of a member');

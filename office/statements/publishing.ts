@@ -1,4 +1,4 @@
-import { compact, differenceBy, memoize, noop } from 'es-toolkit';
+import { compact, differenceBy, noop } from 'es-toolkit';
 import { listWorks } from '@domain/calls/office/catalogue';
 import { listMembers } from '@domain/calls/office/members';
 import {
@@ -8,10 +8,11 @@ import {
   type PublishedStatement,
 } from '@domain/calls/office/statements';
 import { OfficeError, type OfficeClient } from '../client';
+import { workThroughMembers } from '../manyMembers';
 import { counted } from '../output';
-import { workThrough } from '../progress';
 import type { ReadingOptions } from '../reading/options';
 import { readStatements, spanOf } from './drafts';
+import type { Society } from './members';
 import { stageDrafts, type Publication, type Terms } from './upload';
 
 const CONFLICTS_SHOWN = 20;
@@ -39,7 +40,7 @@ const heldByPayments = (statements: readonly PublishedStatement[]) =>
       cause: `Statement ${ref} is in payment ${paymentRef}, and cannot be withdrawn.`,
     }));
 
-async function rehearse(office: OfficeClient, publication: Publication): Promise<Conflict | null> {
+async function rehearse(publication: Publication, office: OfficeClient): Promise<Conflict | null> {
   try {
     await office.sendPatiently(publishStatement, { ...publication, dryRun: true });
     return null;
@@ -52,17 +53,20 @@ async function rehearse(office: OfficeClient, publication: Publication): Promise
 /** Withdraws all of these statements, or none if a payment holds one. */
 export function withdrawAll(office: OfficeClient, statements: readonly PublishedStatement[]) {
   refuseConflicts(heldByPayments(statements));
-  return workThrough('Withdrawing', statements, ({ member, ref }) =>
-    office.send(withdrawStatement, { member, ref }),
+  return workThroughMembers(office, 'Withdrawing', statements, ({ member, ref }, { send }) =>
+    send(withdrawStatement, { member, ref }),
   );
 }
 
 async function distribute(office: OfficeClient, publications: Publication[], leaving: PublishedStatement[]) {
-  const conflicts = await workThrough('Checking', publications, (one) => rehearse(office, one));
+  const conflicts = await workThroughMembers(office, 'Checking', publications, rehearse);
   refuseConflicts([...compact(conflicts), ...heldByPayments(leaving)]);
   try {
-    const statements = await workThrough('Publishing', publications, (one) =>
-      office.sendPatiently(publishStatement, one),
+    const statements = await workThroughMembers(
+      office,
+      'Publishing',
+      publications,
+      (one, { sendPatiently }) => sendPatiently(publishStatement, one),
     );
     return { statements, withdrawn: await withdrawAll(office, leaving) };
   } catch (error) {
@@ -82,12 +86,15 @@ export async function publishFile(
   options: ReadingOptions & { member?: string; dryRun?: boolean },
 ) {
   const { ref, replace } = terms;
-  const society = {
+  const worksOf = (members: string[]) =>
+    workThroughMembers(office, 'Fetching songs', members, (member, { list }) => list(listWorks, { member }));
+  // One member's songs arrive while the file is read. A failure shows where they are needed.
+  const ownWorks = options.member ? worksOf([options.member]) : undefined;
+  ownWorks?.catch(noop);
+  const society: Society = {
     members: () => office.list(listMembers, {}),
-    worksOf: memoize((member: string) => office.list(listWorks, { member })),
+    worksOf: (members) => ownWorks ?? worksOf(members),
   };
-  // The songs arrive while the file is read. A failure shows where they are needed.
-  if (options.member) society.worksOf(options.member).catch(noop);
   const { drafts, isDistribution } = await readStatements(society, path, options);
   const standing = isDistribution && replace ? await office.list(listStatements, { ref }) : [];
   const withdrawn = differenceBy(standing, drafts, ({ member }) => member);

@@ -48,7 +48,7 @@ async function fillLedger(member, counts) {
     statements: [statementFacts(statement)],
     adjustments: [],
   }));
-  await changeLedger(backend, owner.id, () => ({ answer: null, entries: { statements, payments } }));
+  await changeLedger(backend, owner, () => ({ answer: null, entries: { statements, payments } }));
   return statements.map(({ ref }) => ref);
 }
 

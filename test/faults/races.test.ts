@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { toPart } from '../../dev/backend/publishing';
 import { publishStatement, withdrawStatement } from '../../domain/calls/office/statements';
 import { startInstance } from '../support/instance';
+import { ballast } from '../support/limits';
 import { differencesOf } from '../support/records';
 import { importSongs, memberWithSong, newMember, office, publishLines, usageLine } from '../support/society';
 
@@ -26,7 +27,7 @@ it('shows readers only whole totals at every step of a replace', async () => {
   const seen = [];
   beforeEachCommit = async () => void seen.push((await member.get('/reports/broadcast')).amountCents);
 
-  const part = toPart(playsOf(member, 11_000, 20_000).map(usageLine));
+  const part = toPart([...playsOf(member, 11_000, 20_000), ...ballast(member)].map(usageLine));
   await other.office.send(publishStatement, {
     member: member.email,
     ref: 'Q1',
@@ -34,6 +35,7 @@ it('shows readers only whole totals at every step of a replace', async () => {
     replace: true,
     part,
   });
+  expect(seen.length).toBeGreaterThan(1);
   await beforeEachCommit();
   expect([...new Set(seen)]).toEqual([6000, 22_000]);
 });
@@ -92,5 +94,20 @@ it('keeps each of several simultaneous tag edits', async () => {
   await Promise.all(songIds.map((songId) => tag(member, songId, 'live')));
 
   expect(await member.all('/songs?tag=custom:live')).toHaveLength(3);
+  expect(await differencesOf(member)).toEqual([]);
+});
+
+it('publishes on an instance that has forgotten what it has just worked out', async () => {
+  const member = await memberWithSong();
+  await publishLines(member, 'Q1', playsOf(member, 1, 1e6));
+  const forgetful = await startInstance();
+  forgetful.backend.remember = async (_key, load) => (await load()).value;
+
+  const part = toPart(playsOf(member, 1, 2e6).map(usageLine));
+  await forgetful.office
+    .send(publishStatement, { member: member.email, ref: 'Q2', currency: 'EUR', part })
+    .finally(forgetful.stop);
+
+  expect((await member.get('/reports/broadcast')).amountCents).toBe(300);
   expect(await differencesOf(member)).toEqual([]);
 });

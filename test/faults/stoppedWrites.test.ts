@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toPart } from '../../dev/backend/publishing';
 import { publishStatement, uploadStatementPart } from '../../domain/calls/office/statements';
 import { startInstance } from '../support/instance';
+import { ballast } from '../support/limits';
 import { differencesOf } from '../support/records';
 import { memberWithSong, publishLines, usageLine } from '../support/society';
 
@@ -23,11 +24,13 @@ async function succeed(answering) {
   return body;
 }
 
-async function publishing(ref, totalAfter) {
+async function publishing(ref, totalAfter, { isLarge = false } = {}) {
   const member = await memberWithSong();
   const play = (units) => ({ songId: member.songId, playedAt: '2020-03-04', micros: units * 1e6 });
   await publishLines(member, 'Q1', [play(1)]);
   await publishLines(member, 'Q2', [play(2)]);
+  const first = toPart([play(10), ...(isLarge ? ballast(member) : [])].map(usageLine));
+  const part = toPart([usageLine(play(20))]);
   return {
     member,
     states: [
@@ -35,7 +38,6 @@ async function publishing(ref, totalAfter) {
       [totalAfter, totalAfter],
     ],
     async act() {
-      const [first, part] = [10, 20].map((units) => toPart([usageLine(play(units))]));
       const { partId } = await dying.office.send(uploadStatementPart, { member: member.email, part: first });
       const statement = { member: member.email, ref, currency: 'EUR', replace: true };
       await dying.office.send(publishStatement, { ...statement, partIds: [partId], part });
@@ -81,6 +83,8 @@ async function signing() {
 it.each([
   ['a publish', () => publishing('Q3', 3300)],
   ['a replace', () => publishing('Q2', 3100)],
+  ['a large publish', () => publishing('Q3', 3300, { isLarge: true })],
+  ['a large replace', () => publishing('Q2', 3100, { isLarge: true })],
   ['a registration', registering],
   ['a signature', signing],
 ])(

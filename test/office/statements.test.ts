@@ -143,6 +143,18 @@ describe('a distribution', () => {
     expect(await totals()).toEqual({});
   });
 
+  test("writes nothing where one member's sums would no longer be exact", async () => {
+    const [fresh, rich] = await Promise.all([writer(), writer()]);
+    const { publish, totals } = distribution();
+    await publishLines(rich, 'EARLIER', [
+      { songId: rich.songs['Low Tide'], playedAt: '2024-11', micros: 5e15 },
+    ]);
+
+    const run = await publish({ [fresh.email]: 1, [rich.email]: 6e9 }, '--json');
+    expect(JSON.parse(run.stdout)).toMatchObject({ conflicts: [{ member: rich.email }] });
+    expect(await totals()).toEqual({});
+  });
+
   test("writes nothing where one member's statement is in conflict", async () => {
     const [fresh, twin, paid] = await Promise.all([writer(), writer(), writer()]);
     const { ref, publish, totals } = distribution();

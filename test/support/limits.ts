@@ -35,3 +35,7 @@ export function watchCommits() {
 
   return { instance, expectCommitsToFit: () => expect(largest).toBeLessThan(COMMIT_LIMIT) };
 }
+
+/** Lines that are worth nothing, and make a statement too large to be written in one commit. */
+export const ballast = ({ songId }) =>
+  range(400).map(() => ({ songId, playedAt: '2020-03', micros: 0, channel: noise(), show: noise() }));

@@ -31,7 +31,7 @@ const society = {
     { email: ONE, ipiNumber: '00000000199' },
     { email: TWO, ipiNumber: null },
   ],
-  worksOf: async (member) => (member === TWO ? [work('own', 'Low Tide')] : WORKS),
+  worksOf: async (members) => members.map((member) => (member === TWO ? [work('own', 'Low Tide')] : WORKS)),
 };
 const USUAL = {
   title: 'Low Tide',
