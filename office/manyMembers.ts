@@ -11,11 +11,11 @@ const BATCHES_AT_ONCE = 6;
 /** Each input's answer, or its error. */
 async function sendTogether(office: OfficeClient, call: Call, inputs: unknown[]) {
   const { outcomes } = await office.send(sendBatch, { call: callName(call), inputs });
-  return Promise.all(
-    outcomes.map(async ({ answer, error }, index) =>
-      error ? new OfficeError(error.code, error.message) : (answer ?? office.send(call, inputs[index])),
-    ),
-  );
+  const results = outcomes.map(async ({ answer, error }, index) => {
+    if (error) return new OfficeError(error.code, error.message);
+    return answer ?? (await office.send(call, inputs[index]));
+  });
+  return Promise.all(results);
 }
 
 /** A client whose calls of the same tick share requests. */

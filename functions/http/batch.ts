@@ -4,6 +4,9 @@ import { Refusal } from '@domain/refusal';
 import { checkedInput, failureAnswer } from './failures';
 import { route, type Route } from './route';
 
+/** One statement with parts sent ahead can take a good share of the function's memory. */
+const hasPartsAhead = ({ partIds = [] }: { partIds?: string[] }) => partIds.length > 0;
+
 const fitsBatch = (answer: unknown) =>
   Buffer.byteLength(JSON.stringify(answer)) <= LIMITS.answerBytes / CALLS_PER_BATCH;
 
@@ -14,9 +17,11 @@ export const batchRoute = <Context>(routes: readonly Route<Context>[]) =>
     const named = routes[names.indexOf(call)];
     if (!named) throw new Refusal('invalid', `call: must be one of ${names.join(', ')}`);
 
-    const outcomes = inputs.map(async (input) => {
+    const outcomes = inputs.map(async (fields) => {
       try {
-        const answer = await named.handle(context, checkedInput(named.call, input));
+        const input = checkedInput(named.call, fields);
+        if (hasPartsAhead(input)) return {};
+        const answer = await named.handle(context, input);
         return fitsBatch(answer) ? { answer } : {};
       } catch (thrown) {
         return { error: failureAnswer(thrown).error };

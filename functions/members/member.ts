@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { memoize } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import type { Account } from '@domain/calls/account';
 import { Refusal } from '@domain/refusal';
@@ -56,7 +56,9 @@ const lookUpBy = (field: 'email' | 'ipiNumber') =>
     (db: Firestore) =>
       new DataLoader(
         async (keys: readonly string[]) => {
-          const found = (await memberCollection({ db }).where(field, 'in', keys).get()).docs.map(toMember);
+          const found = (await memberCollection({ db }).where(field, 'in', uniq(keys)).get()).docs.map(
+            toMember,
+          );
           return keys.map((key) => found.find((member) => member[field] === key));
         },
         { cache: false, maxBatchSize: VALUES_PER_QUERY },

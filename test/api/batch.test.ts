@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { toPart } from '../../dev/backend/publishing';
 import { callName, CALLS_PER_BATCH, sendBatch } from '../../domain/calls/office/batch';
 import { ISRCS_PER_WORK, listWorks } from '../../domain/calls/office/catalogue';
-import { publishStatement } from '../../domain/calls/office/statements';
+import { publishStatement, uploadStatementPart } from '../../domain/calls/office/statements';
 import { prune } from '../../domain/calls/office/upkeep';
 import { workThroughMembers } from '../../office/manyMembers';
 import { freshIpi } from '../support/identifiers';
@@ -76,4 +76,15 @@ it('asks alone for an answer that is too large for a batch', async () => {
 
   expect(outcomes.map(Object.keys)).toEqual([[], ['answer']]);
   expect(works.map(({ length }) => length)).toEqual([280, 1]);
+});
+
+it('publishes a statement with parts sent ahead only in a call of its own', async () => {
+  const [small, large] = await Promise.all([memberWithSong(), memberWithSong()]);
+  const { partId } = await office.send(uploadStatementPart, statementFor(large, 10));
+  const inputs = [{ ...statementFor(large, 20), partIds: [partId] }, statementFor(small, 1)];
+
+  await office.send(sendBatch, { call: callName(publishStatement), inputs });
+  expect([await earnedBy(large), await earnedBy(small)]).toEqual([0, 100]);
+  await workThroughMembers(office, '', inputs, (one, { send }) => send(publishStatement, one));
+  expect([await earnedBy(large), await earnedBy(small)]).toEqual([3000, 100]);
 });
