@@ -1,7 +1,12 @@
 import type { Call } from '@domain/calls/call';
 import { listWorks } from '@domain/calls/office/catalogue';
 import { movePayment, schedulePayment } from '@domain/calls/office/payments';
-import { listStatements, publishStatement, withdrawStatement } from '@domain/calls/office/statements';
+import {
+  listStatements,
+  publishStatement,
+  screenStatement,
+  withdrawStatement,
+} from '@domain/calls/office/statements';
 import { LIMITS } from '@domain/limits';
 import type { Backend } from './backend';
 import { claimOfficeRoutes } from './claims/routes';
@@ -19,6 +24,7 @@ import { upkeepOfficeRoutes } from './upkeep/routes';
 const BATCHED: Call[] = [
   listWorks,
   listStatements,
+  screenStatement,
   publishStatement,
   withdrawStatement,
   schedulePayment,

@@ -1,19 +1,16 @@
 import { isEqual, once, pick } from 'es-toolkit';
 import type { Answer, Received } from '@domain/calls/call';
 import type { publishStatement, withdrawStatement } from '@domain/calls/office/statements';
-import { LIMITS } from '@domain/limits';
-import { sumExactly } from '@domain/money';
-import { Refusal } from '@domain/refusal';
 import { today, type Backend } from '../backend';
 import type { OfficeContext } from '../http/callers';
 import { changeLedger } from '../ledger/change';
 import { settleStatement } from '../ledger/content';
-import type { Ledger, StatementRecord } from '../ledger/ledger';
+import type { StatementRecord } from '../ledger/ledger';
 import { writeVolume } from '../ledger/volume';
 import { queueMail } from '../mail/queue';
 import { findMember } from '../members/member';
-import { paymentHolding } from '../payments/payment';
 import { recordAudit } from '../upkeep/audit';
+import { requirePublishable, requireUnpaid } from './conflicts';
 import { statementPublishedLetter } from './letters';
 import { assembleLines } from './parts';
 import { describeStatement, statementUnder } from './published';
@@ -23,46 +20,11 @@ type Publication = Received<typeof publishStatement>;
 const auditDetails = (statement: StatementRecord) =>
   pick(statement, ['id', 'ref', 'lines', 'currency', 'totalCents']);
 
-function requireUnpaid({ payments }: Ledger, { id, ref }: StatementRecord) {
-  const payment = paymentHolding(payments, id);
-  if (!payment) return;
-  const remedy =
-    payment.state === 'scheduled' ? 'Cancel the payment first' : 'Correct it with a later statement';
-  throw new Refusal(
-    'conflict',
-    `Statement ${ref} is in payment ${payment.ref} (${payment.state}). ${remedy}.`,
-  );
-}
-
 /** Dates that were left to their defaults are no difference, so a repeat on a later day is still a repeat. */
 const isRepeat = (statement: StatementRecord, id: string, { issuedOn, period }: Publication) =>
   statement.id === id &&
   (!issuedOn || issuedOn === statement.issuedOn) &&
   (!period || isEqual(period, { from: statement.periodStart, to: statement.periodEnd }));
-
-function requirePublishable(
-  ledger: Ledger,
-  { id, currency, magnitude }: Pick<StatementRecord, 'id' | 'currency' | 'magnitude'>,
-  input: Publication,
-  previous?: StatementRecord,
-) {
-  const others = ledger.statements.filter((statement) => statement !== previous);
-  const twin = others.find((other) => other.id === id);
-  if (twin) throw new Refusal('conflict', `These lines are already published as statement ${twin.ref}.`);
-  if (previous && !input.replace) {
-    const difference = previous.id === id ? 'other dates' : 'different content';
-    throw new Refusal(
-      'conflict',
-      `Statement ${input.ref} exists with ${difference}. Use --replace to replace it.`,
-    );
-  }
-  if (previous) requireUnpaid(ledger, previous);
-  else if (ledger.statements.length >= LIMITS.statementsPerMember) {
-    throw new Refusal('too_large', `A member can have at most ${LIMITS.statementsPerMember} statements.`);
-  }
-  // Where all of a currency's lines together stay exact, so does any report over some of them.
-  sumExactly([magnitude, ...others.map((other) => (other.currency === currency ? other.magnitude : 0))]);
-}
 
 export async function publish(context: OfficeContext, input: Publication) {
   const member = await findMember(context, input.member);

@@ -54,7 +54,7 @@ export function addStatementCommands(program: Command, office: OfficeClient) {
           `Withdrawn: statement for ${gone.member}, ${figuresText([gone])}.`,
         );
       }
-      const { withdrawAll } = await import('../statements/publishing');
+      const { withdrawAll } = await import('../statements/distribution');
       const gone = await withdrawAll(office, await office.list(listStatements, { ref }));
       if (gone.length === 0) throw new Refusal('not_found', `No member has a statement ${ref}.`);
       printResult({ json }, gone, `${counted(gone.length, 'statement')} withdrawn: ${figuresText(gone)}.`);

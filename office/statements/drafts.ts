@@ -21,6 +21,7 @@ export interface StatementDraft {
   currency: string;
   lines: StatementLine[];
   totalCents: number;
+  magnitude: number;
 }
 
 /** The days that lines span. One that is known only by its month spans all of it. */
@@ -52,15 +53,14 @@ function currencyOf({ columns, fault }: StatementTable, rows: readonly number[])
   return first ?? '';
 }
 
-function requireWithinLimits(member: string, lines: readonly StatementLine[]) {
+function requireWithinLimits(member: string, lines: readonly StatementLine[], magnitude: number) {
   const tooLarge = (excess: string) => new Refusal('too_large', `The statement for ${member} has ${excess}.`);
   if (lines.length > LIMITS.linesPerStatement)
     throw tooLarge(`over ${counted(LIMITS.linesPerStatement, 'line')}`);
   if (new Set(lines.map(({ outlet }) => outlet)).size > LIMITS.sourcesPerStatement) {
     throw tooLarge(`over ${counted(LIMITS.sourcesPerStatement, 'combination')} of channel, show and country`);
   }
-  const size = sumBy(lines, ({ micros, count }) => Math.max(Math.abs(micros), Math.abs(count)));
-  if (!Number.isSafeInteger(size))
+  if (!Number.isSafeInteger(magnitude))
     throw tooLarge('amounts of over 9 billion in all, too much to count exactly');
 }
 
@@ -100,11 +100,13 @@ export async function readStatements(
 
   const drafts = read.map(({ member, currency, lines }): StatementDraft => {
     settleMicros(lines, amounts.scale);
-    requireWithinLimits(member, lines);
+    const magnitude = sumBy(lines, ({ micros, count }) => Math.max(Math.abs(micros), Math.abs(count)));
+    requireWithinLimits(member, lines, magnitude);
     return {
       member,
       currency,
       lines,
+      magnitude,
       totalCents: microsToCents(
         sumBy(lines, ({ micros }) => micros),
         currency,

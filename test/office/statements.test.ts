@@ -143,6 +143,17 @@ describe('a distribution', () => {
     expect(await totals()).toEqual({});
   });
 
+  test('publishes other lines that have the totals of an earlier statement', async () => {
+    const [fresh, steady] = await Promise.all([writer(), writer()]);
+    const { publish, totals } = distribution();
+    await publishLines(steady, 'EARLIER', [
+      { songId: steady.songs['Low Tide'], playedAt: '2024-08', micros: 2e6 },
+    ]);
+
+    await publish({ [fresh.email]: 1, [steady.email]: 2 });
+    expect(await totals()).toEqual({ [fresh.email]: 100, [steady.email]: 200 });
+  });
+
   test("writes nothing where one member's sums would no longer be exact", async () => {
     const [fresh, rich] = await Promise.all([writer(), writer()]);
     const { publish, totals } = distribution();

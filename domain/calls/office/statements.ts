@@ -117,6 +117,20 @@ export const publishStatement = defineCall({
   output: publishedSchema.extend({ outcome: z.enum(['published', 'replaced', 'unchanged']) }),
 });
 
+/** Tells from a statement's totals that nothing stands in its way. Where it can't, a dry run with the lines will. */
+export const screenStatement = defineCall({
+  method: 'POST',
+  path: '/members/:member/statement-screenings',
+  input: statementKeySchema.extend({
+    currency: currencySchema,
+    lines: z.int(),
+    totalCents: z.int(),
+    /** The sum of each line's micros or count, whichever is larger, without signs. */
+    magnitude: z.int().nonnegative(),
+  }),
+  output: z.object({ isClear: z.boolean() }),
+});
+
 export const withdrawStatement = defineCall({
   method: 'DELETE',
   path: '/members/:member/statements',
