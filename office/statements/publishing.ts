@@ -1,4 +1,4 @@
-import { differenceBy, noop } from 'es-toolkit';
+import { differenceBy, noop, once } from 'es-toolkit';
 import { listWorks } from '@domain/calls/office/catalogue';
 import { listMembers } from '@domain/calls/office/members';
 import { listStatements, publishStatement } from '@domain/calls/office/statements';
@@ -10,6 +10,16 @@ import { readStatements, spanOf } from './drafts';
 import type { Society } from './members';
 import { stageDrafts, type Terms } from './upload';
 
+/** What is needed first arrives while the file is read. A failure shows where it is needed. */
+function fetchSociety(office: OfficeClient, only?: string): Society {
+  const members = once(() => office.list(listMembers, {}));
+  const worksOf = (some: string[]) =>
+    workThroughMembers(office, 'Fetching songs', some, (member, { list }) => list(listWorks, { member }));
+  const ownWorks = only ? worksOf([only]) : undefined;
+  (ownWorks ?? members()).catch(noop);
+  return { members, worksOf: (some) => ownWorks ?? worksOf(some) };
+}
+
 /** Publishes a statement or a distribution. A repeat changes nothing, so a second run finishes a first. */
 export async function publishFile(
   office: OfficeClient,
@@ -18,16 +28,11 @@ export async function publishFile(
   options: ReadingOptions & { member?: string; dryRun?: boolean },
 ) {
   const { ref, replace } = terms;
-  const worksOf = (members: string[]) =>
-    workThroughMembers(office, 'Fetching songs', members, (member, { list }) => list(listWorks, { member }));
-  // One member's songs arrive while the file is read. A failure shows where they are needed.
-  const ownWorks = options.member ? worksOf([options.member]) : undefined;
-  ownWorks?.catch(noop);
-  const society: Society = {
-    members: () => office.list(listMembers, {}),
-    worksOf: (members) => ownWorks ?? worksOf(members),
-  };
-  const { drafts, isDistribution } = await readStatements(society, path, options);
+  const { drafts, isDistribution } = await readStatements(
+    fetchSociety(office, options.member),
+    path,
+    options,
+  );
   const standing = isDistribution && replace ? await office.list(listStatements, { ref }) : [];
   const withdrawn = differenceBy(standing, drafts, ({ member }) => member);
 
