@@ -13,7 +13,7 @@ async function sendTogether(office: OfficeClient, call: Call, inputs: unknown[])
   const { outcomes } = await office.send(sendBatch, { call: callName(call), inputs });
   const results = outcomes.map(async ({ answer, error }, index) => {
     if (error) return new OfficeError(error.code, error.message);
-    return answer ?? (await office.send(call, inputs[index]));
+    return answer ?? (await office.send(call, inputs[index]).catch((own: unknown) => own));
   });
   return Promise.all(results);
 }

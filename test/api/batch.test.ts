@@ -88,3 +88,16 @@ it('publishes a statement with parts sent ahead only in a call of its own', asyn
   await workThroughMembers(office, '', inputs, (one, { send }) => send(publishStatement, one));
   expect([await earnedBy(large), await earnedBy(small)]).toEqual([3000, 100]);
 });
+
+it('gives the refusal of a statement that was sent alone to its own member only', async () => {
+  const [small, large] = await Promise.all([memberWithSong(), memberWithSong()]);
+  await office.send(publishStatement, statementFor(large, 5));
+  const { partId } = await office.send(uploadStatementPart, statementFor(large, 10));
+  const inputs = [{ ...statementFor(large, 20), partIds: [partId] }, statementFor(small, 1)];
+
+  const results = await workThroughMembers(office, '', inputs, (one, { send }) =>
+    send(publishStatement, one).catch(({ code }) => ({ code })),
+  );
+
+  expect(results).toMatchObject([{ code: 'conflict' }, { outcome: 'published' }]);
+});
