@@ -30,6 +30,9 @@ const toUnits = (integer: number, digits: number) => Big(integer).times(`1e-${di
 export const sumExactly = (amounts: readonly number[]) =>
   amounts.reduce((sum, amount) => exact(sum + amount), 0);
 
+/** The most that a line can move any sum, of money or of plays and streams. */
+export const lineMagnitude = (micros: number, count: number) => Math.max(Math.abs(micros), Math.abs(count));
+
 /** Rounds an amount in whole units once, half away from zero. */
 export const unitsToCents = (units: Big.BigSource, currency: string) =>
   toInteger(units, minorDigits(currency), Big.roundHalfUp);

@@ -3,8 +3,6 @@ import { LIMITS } from '@domain/limits';
 /** What a request leaves for its items. */
 export const ITEM_BYTES = LIMITS.officeRequestBytes - 256 * 1024;
 
-export const jsonBytes = (value: unknown) => Buffer.byteLength(JSON.stringify(value));
-
 /** Splits items into requests, each within its number of items and its size. */
 export function intoRequests<Item>(items: readonly Item[], most: number, bytesOf: (item: Item) => number) {
   const requests: Item[][] = [];

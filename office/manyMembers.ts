@@ -2,7 +2,8 @@ import DataLoader from 'dataloader';
 import { flatMapAsync, limitAsync, memoize } from 'es-toolkit';
 import type { Call } from '@domain/calls/call';
 import { callName, CALLS_PER_BATCH, sendBatch } from '@domain/calls/office/batch';
-import { intoRequests, jsonBytes } from './batches';
+import { jsonBytes } from '@domain/jsonBytes';
+import { intoRequests } from './batches';
 import { OfficeError, sendingThrough, type OfficeClient, type Send } from './client';
 import { workThrough } from './progress';
 

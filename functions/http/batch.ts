@@ -1,4 +1,5 @@
 import { callName, CALLS_PER_BATCH, sendBatch } from '@domain/calls/office/batch';
+import { jsonBytes } from '@domain/jsonBytes';
 import { LIMITS } from '@domain/limits';
 import { Refusal } from '@domain/refusal';
 import { checkedInput, failureAnswer } from './failures';
@@ -7,8 +8,7 @@ import { route, type Route } from './route';
 /** One statement with parts sent ahead can take a good share of the function's memory. */
 const hasPartsAhead = ({ partIds = [] }: { partIds?: string[] }) => partIds.length > 0;
 
-const fitsBatch = (answer: unknown) =>
-  Buffer.byteLength(JSON.stringify(answer)) <= LIMITS.answerBytes / CALLS_PER_BATCH;
+const fitsBatch = (answer: unknown) => jsonBytes(answer) <= LIMITS.answerBytes / CALLS_PER_BATCH;
 
 /** Runs one of these routes on several inputs at once, so that they share a token check and their round trips. */
 export const batchRoute = <Context>(routes: readonly Route<Context>[]) =>

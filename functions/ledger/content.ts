@@ -1,5 +1,5 @@
 import { monthAt, monthPeriod, type Period } from '@domain/calendar';
-import { microsToCents, sumExactly } from '@domain/money';
+import { lineMagnitude, microsToCents, sumExactly } from '@domain/money';
 import { monthOfStamp, monthStamps, toPlayedAt } from '@domain/playTime';
 import { digestOf } from '../storage/digest';
 import { lineCount, rowNumbers, sortLines, type Lines } from './lines';
@@ -20,7 +20,7 @@ function totalsOf({ count, micros }: Lines, currency: string) {
   let magnitude = 0;
   for (let row = 0; row < micros.length; row++) {
     total += micros[row]!;
-    magnitude += Math.max(Math.abs(micros[row]!), Math.abs(count[row]!));
+    magnitude += lineMagnitude(micros[row]!, count[row]!);
   }
   // A magnitude within the exact range proves that no step of the total left it.
   return { magnitude: sumExactly([magnitude]), totalCents: microsToCents(total, currency) };

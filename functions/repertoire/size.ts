@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { jsonBytes } from '@domain/jsonBytes';
 import type { RepertoireSize } from '@domain/repertoireRoom';
 import type { Backend } from '../backend';
 import type { Member } from '../members/member';
@@ -11,7 +12,7 @@ type Weighed = SongFacts & Pick<RepertoireRow, 'listed' | 'tags'>;
 export function bytesOfRow(row?: Weighed | null) {
   if (!row?.listed) return 0;
   const { title, altTitle, language, genre, parties, isrcs, tags } = row;
-  return Buffer.byteLength(JSON.stringify([title, altTitle, language, genre, parties, isrcs, tags]));
+  return jsonBytes([title, altTitle, language, genre, parties, isrcs, tags]);
 }
 
 /** Where a member was stored without a count of bytes, the rows are weighed. */

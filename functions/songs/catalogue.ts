@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import type { Received } from '@domain/calls/call';
 import type { ImportedWork, importWorks } from '@domain/calls/office/catalogue';
+import { jsonBytes } from '@domain/jsonBytes';
 import { requireRoom } from '@domain/repertoireRoom';
 import type { OfficeContext } from '../http/callers';
 import { findMember, type Member } from '../members/member';
@@ -14,8 +15,7 @@ import { workImporter } from './importedSong';
 import { factsOf, holdersOf, readSong, type SongRecord } from './song';
 
 /** A song is written once, and less than that again for each member who has it. */
-const bytesWritten = (song: SongRecord) =>
-  Buffer.byteLength(JSON.stringify(song)) * (1 + holdersOf(song).length);
+const bytesWritten = (song: SongRecord) => jsonBytes(song) * (1 + holdersOf(song).length);
 
 const bytesInRepertoire = (song: SongRecord | null) =>
   bytesOfRow(song && { ...factsOf(song), tags: song.firstTags, listed: true });

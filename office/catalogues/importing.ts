@@ -1,9 +1,10 @@
 import { sumBy } from 'es-toolkit';
 import type { Answer } from '@domain/calls/call';
 import { importWorks, listWorks, WORKS_PER_REQUEST, type ImportedWork } from '@domain/calls/office/catalogue';
+import { jsonBytes } from '@domain/jsonBytes';
 import { Refusal } from '@domain/refusal';
 import { requireRoom } from '@domain/repertoireRoom';
-import { intoRequests, jsonBytes } from '../batches';
+import { intoRequests } from '../batches';
 import type { OfficeClient } from '../client';
 import { workThrough } from '../progress';
 import type { ReadingOptions } from '../reading/options';

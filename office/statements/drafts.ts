@@ -1,7 +1,7 @@
 import { isString, sumBy, uniq } from 'es-toolkit';
 import { monthOf, monthPeriod, type Period } from '@domain/calendar';
 import { LIMITS } from '@domain/limits';
-import { microsToCents } from '@domain/money';
+import { lineMagnitude, microsToCents } from '@domain/money';
 import { Refusal } from '@domain/refusal';
 import { counted } from '../output';
 import { exactFigures } from '../reading/exact';
@@ -100,7 +100,7 @@ export async function readStatements(
 
   const drafts = read.map(({ member, currency, lines }): StatementDraft => {
     settleMicros(lines, amounts.scale);
-    const magnitude = sumBy(lines, ({ micros, count }) => Math.max(Math.abs(micros), Math.abs(count)));
+    const magnitude = sumBy(lines, ({ micros, count }) => lineMagnitude(micros, count));
     requireWithinLimits(member, lines, magnitude);
     return {
       member,

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { Source } from '@domain/calls/office/statements';
-import { jsonBytes } from '../batches';
+import { jsonBytes } from '@domain/jsonBytes';
 import { perCombination } from '../reading/column';
 import type { ExactFigures } from '../reading/exact';
 import { Unreadable } from '../reading/field';

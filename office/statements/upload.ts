@@ -5,8 +5,9 @@ import {
   type publishStatement,
   type StatementPart,
 } from '@domain/calls/office/statements';
+import { jsonBytes } from '@domain/jsonBytes';
 import { LIMITS } from '@domain/limits';
-import { ITEM_BYTES, jsonBytes } from '../batches';
+import { ITEM_BYTES } from '../batches';
 import type { OfficeClient } from '../client';
 import { workThrough } from '../progress';
 import type { StatementDraft } from './drafts';

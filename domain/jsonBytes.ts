@@ -1,0 +1,1 @@
+export const jsonBytes = (value: unknown) => Buffer.byteLength(JSON.stringify(value));
