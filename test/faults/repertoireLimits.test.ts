@@ -69,12 +69,14 @@ it('writes nothing of a catalogue whose requests each fit, but not together', as
   const member = await memberWithSong();
   await setBytes(member, LIMITS.repertoireBytes - WORKS_PER_REQUEST * 200);
   const works = range(WORKS_PER_REQUEST * 2).map((number) => `K${number},Song ${number},Ann,author,100`);
-  const file = temporaryFile('works.csv', ['work_code,title,party,role,share', ...works].join('\n'));
+  const fileOf = (rows) =>
+    temporaryFile('works.csv', ['work_code,title,party,role,share', ...rows].join('\n'));
+  const load = (rows, ...more) =>
+    runOfficeCommand('catalogue', 'import', fileOf(rows), '--member', member.email, ...more);
 
+  expect((await load(works.slice(WORKS_PER_REQUEST), '--dry-run')).ok).toBe(true);
   for (const more of [['--dry-run'], []]) {
-    expect(
-      await runOfficeCommand('catalogue', 'import', file, '--member', member.email, ...more),
-    ).toMatchObject({
+    expect(await load(works, ...more)).toMatchObject({
       ok: false,
       stderr: expect.stringContaining('at most 64 MB'),
     });

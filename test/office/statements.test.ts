@@ -154,6 +154,16 @@ describe('a distribution', () => {
     expect(await totals()).toEqual({ [fresh.email]: 100, [steady.email]: 200 });
   });
 
+  test('writes nothing where one member has other lines under its reference', async () => {
+    const [fresh, served] = await Promise.all([writer(), writer()]);
+    const { ref, publish, totals } = distribution();
+    await publishLines(served, ref, [{ songId: served.songs['Low Tide'], playedAt: '2024-11', micros: 3e6 }]);
+
+    const run = await publish({ [fresh.email]: 1, [served.email]: 2 }, '--json');
+    expect(JSON.parse(run.stdout)).toMatchObject({ conflicts: [{ member: served.email }] });
+    expect(await totals()).toEqual({ [served.email]: 300 });
+  });
+
   test("writes nothing where one member's sums would no longer be exact", async () => {
     const [fresh, rich] = await Promise.all([writer(), writer()]);
     const { publish, totals } = distribution();
