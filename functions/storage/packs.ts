@@ -5,8 +5,8 @@ import type { Backend } from '../backend';
 import { intoCommits } from './commits';
 import { recordOf, stored, type Writer } from './documents';
 
-// A pack holds named, immutable items of any size, cut into chunks that fit a document. It is written
-// before anything points at it, and expires unless the transaction that starts to point at it keeps it.
+// A pack holds named, immutable items of any size, cut into chunks that fit a document. One that is written
+// ahead of the transaction that starts to point at it expires unless that transaction keeps it.
 // So a write that stops half-way shows nowhere, and `prune` needs no knowledge of what packs are for.
 
 const HOUR_MS = 3_600_000;
