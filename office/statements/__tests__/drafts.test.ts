@@ -1,10 +1,10 @@
 import Big from 'big.js';
 import { mapValues, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
+import { jsonBytes } from '@domain/jsonBytes';
 import { LIMITS } from '@domain/limits';
 import { unitsToCents } from '@domain/money';
 import { temporaryFile } from '../../../test/support/commandLine';
-import { jsonBytes } from '../../batches';
 import { readStatements, spanOf } from '../drafts';
 import { intoParts } from '../upload';
 
