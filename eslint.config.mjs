@@ -77,6 +77,13 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['functions/**'],
+    ignores: ['functions/storage/transactions.ts'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'runTransaction', message: 'Use `transact`.' }],
+    },
+  },
   { files: ['src/**', 'dev/**/*.tsx'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: [...TESTS, '**/*.{js,mjs}'],

@@ -6,6 +6,7 @@ import type { OfficeContext } from '../http/callers';
 import { queueMail } from '../mail/queue';
 import { findMember, readMember } from '../members/member';
 import { recordOf, stored } from '../storage/documents';
+import { transact } from '../storage/transactions';
 import { recordAudit } from '../upkeep/audit';
 import { claimCollection, claimPage, type ClaimRecord } from './claim';
 import { claimAnsweredLetter } from './letters';
@@ -27,7 +28,7 @@ export const giveAnswer = (
   context: OfficeContext,
   { id, status, answer, replace }: Received<typeof answerClaim>,
 ) =>
-  context.db.runTransaction(async (transaction) => {
+  transact(context, async (transaction) => {
     const snapshot = await transaction.get(claimCollection(context).doc(id));
     if (!snapshot.exists) throw notFound('claim');
     const claim = recordOf<ClaimRecord>(snapshot);

@@ -6,6 +6,7 @@ import type { MemberContext } from '../http/callers';
 import { rowCollection, type RepertoireRow } from '../repertoire/row';
 import { digestOf } from '../storage/digest';
 import { recordOf, stored } from '../storage/documents';
+import { transact } from '../storage/transactions';
 import { claimCollection, describeClaim, type ClaimRecord } from './claim';
 
 async function newClaim(context: MemberContext, play: HeardPlay): Promise<ClaimRecord> {
@@ -33,7 +34,7 @@ export async function claimPlay(context: MemberContext, play: HeardPlay) {
   const claims = claimCollection(context);
   const open = claims.where('memberId', '==', claim.memberId).where('status', '==', 'open').count();
 
-  return context.db.runTransaction(async (transaction) => {
+  return transact(context, async (transaction) => {
     const earlier = await transaction.get(claims.doc(claim.id));
     if (earlier.exists) return describeClaim(recordOf(earlier));
     if ((await transaction.get(open)).data().count >= OPEN_CLAIMS_PER_MEMBER)

@@ -5,6 +5,7 @@ import type { Backend } from '../backend';
 import { memberDocument, readMember, toMember, type Member } from '../members/member';
 import type { Writer } from '../storage/documents';
 import { holdingSmallPacks, keepPacks, releasePacks } from '../storage/packs';
+import { transact } from '../storage/transactions';
 import { writeValues } from '../storage/values';
 import { bundleStatements } from './bundles';
 import { packsOf, readLedger, volumesHolding, type Ledger, type LedgerEntries } from './ledger';
@@ -63,7 +64,7 @@ async function tryToPublish(backend: Backend, member: Member, before: Ledger, ch
   const packsBefore = compact([member.ledgerId, ...packsOf(before)]);
   const packsAfter = [ledgerId, ...packsOf(after)];
 
-  return backend.db.runTransaction(async (transaction) => {
+  return transact(backend, async (transaction) => {
     const reference = memberDocument(backend, member.id);
     const current = toMember(await transaction.get(reference)).ledgerId;
     // A commit whose answer was lost is tried again by the SDK, and then finds its own edition.

@@ -7,6 +7,7 @@ import { queuePasswordMail } from '../mail/queue';
 import { memberParty, partyDocument } from '../parties/party';
 import { digestOf } from '../storage/digest';
 import { stored } from '../storage/documents';
+import { transact } from '../storage/transactions';
 import { recordAudit } from '../upkeep/audit';
 import { openAccount } from './accounts';
 import { describeMember } from './directory';
@@ -46,7 +47,7 @@ export async function enrolMember(context: OfficeContext, input: Application): P
     disabled: false,
   };
 
-  return context.db.runTransaction(async (transaction) => {
+  return transact(context, async (transaction) => {
     const rival = await transaction.get(memberDocument(context, id));
     if (rival.exists) return asRepeat(toMember(rival), input);
     if (ipiNumber) await requireFreeIpi(context, transaction, ipiNumber);

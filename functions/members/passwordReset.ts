@@ -5,6 +5,7 @@ import type { Services } from '../backend';
 import { queuePasswordMail } from '../mail/queue';
 import { digestOf } from '../storage/digest';
 import { recordOf, stored } from '../storage/documents';
+import { transact } from '../storage/transactions';
 import { passwordResetLetter } from './letters';
 import { memberKnownAs } from './member';
 
@@ -19,7 +20,7 @@ export async function mailPasswordLink(services: Services, { email }: Received<t
   const member = await memberKnownAs(services, email);
   const counter = db.collection('passwordRequests').doc(digestOf(email).slice(0, COUNTER_NAME_LENGTH));
 
-  await db.runTransaction(async (transaction) => {
+  await transact(services, async (transaction) => {
     const snapshot = await transaction.get(counter);
     const times = snapshot.exists ? recordOf<{ times: number[] }>(snapshot).times : [];
     const recent = times.filter((time) => time > now().getTime() - HOUR_MS);

@@ -6,6 +6,7 @@ import type { OfficeContext } from '../http/callers';
 import { queuePasswordMail, readdressMail } from '../mail/queue';
 import { memberParty, partyDocument } from '../parties/party';
 import { stored } from '../storage/documents';
+import { transact } from '../storage/transactions';
 import { recordAudit } from '../upkeep/audit';
 import { accountUnder, moveAccount, setAccountDisabled } from './accounts';
 import { describeMember } from './directory';
@@ -49,7 +50,7 @@ export async function reviseMember(context: OfficeContext, input: Revision) {
   const { email, disabled, replaceAccount } = input;
   const { id } = await findMember(context, input.member);
 
-  return context.db.runTransaction<Answer<typeof updateMember>>(async (transaction) => {
+  return transact<Answer<typeof updateMember>>(context, async (transaction) => {
     const before = toMember(await transaction.get(memberDocument(context, id)));
     const changes = changesTo(before, input);
     const member = { ...before, ...changes };

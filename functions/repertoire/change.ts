@@ -6,6 +6,7 @@ import { requireRoom } from '@domain/repertoireRoom';
 import type { Backend } from '../backend';
 import { memberDocument, toMember, type Member, type RepertoireHead } from '../members/member';
 import { recordOf, stored } from '../storage/documents';
+import { transact } from '../storage/transactions';
 import { rowCollection, type RepertoireRow, type SongFacts } from './row';
 import { bytesOfRow, sizeOfRepertoire } from './size';
 import { refreshSnapshot } from './snapshot';
@@ -73,7 +74,7 @@ export async function changeRepertoires<Outcome>(
   { moreFollows = false } = {},
 ): Promise<Outcome> {
   const heads = new Map<string, RepertoireHead>();
-  const outcome = await backend.db.runTransaction(async (transaction) => {
+  const outcome = await transact(backend, async (transaction) => {
     heads.clear();
     const result = await change(transaction, rowOpener(backend, transaction, heads));
     for (const [memberId, repertoire] of heads)

@@ -4,6 +4,7 @@ import type { MemberContext } from '../http/callers';
 import { memberDocument, readMember, toMember, type Member } from '../members/member';
 import { recordOf } from '../storage/documents';
 import { keepPacks, releasePacks } from '../storage/packs';
+import { transact } from '../storage/transactions';
 import { readValue, writeValues } from '../storage/values';
 import { commonTags, facetIndexOf } from './facets';
 import { rowCollection, type RepertoireRow } from './row';
@@ -61,7 +62,7 @@ export async function refreshSnapshot(backend: Backend, memberId: string) {
   const rows = await readRepertoire(backend, member);
   const label = { ownerId: memberId, purpose: 'repertoire' };
   const packId = await writeValues(backend, label, { rows, ...indexesOf(rows) });
-  await backend.db.runTransaction(async (transaction) => {
+  await transact(backend, async (transaction) => {
     const reference = memberDocument(backend, memberId);
     const { snapshot } = toMember(await transaction.get(reference)).repertoire;
     if (snapshot && snapshot.revision >= revision) return;
