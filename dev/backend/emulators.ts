@@ -42,6 +42,8 @@ export async function startEmulators(config: string): Promise<() => Promise<void
     createInterface(cli.stdout).on('line', (line) => {
       lastLine = line.trim() || lastLine;
       if (line.includes('All emulators ready')) ready();
+      // A caller is only told that the server failed.
+      if (line.includes('"severity":"ERROR"')) console.error(line);
     });
     ended.then(
       () => fail(new Error(`The emulators did not start. ${lastLine}\nTheir output is in ${LOG_FILE}.`)),
