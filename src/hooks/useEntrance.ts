@@ -1,13 +1,19 @@
-import { useEffect } from 'react';
-import { useReducedMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import type { ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useWasSeen } from './useWasSeen';
 
-/** Goes from 0 to 1 once, for whatever makes an entrance. Under reduced motion it starts at 1. */
-export function useEntrance(duration: number, delay = 0) {
-  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
+type Keyframes = Record<'from' | 'to', Pick<ViewStyle, 'opacity' | 'transform'>>;
+
+/** A style that brings an animated view in once it is seen. `to` is its own look, as under reduced motion. */
+export function useEntrance(keyframes: Keyframes, duration: number, delay = 0) {
   const wasSeen = useWasSeen();
-  useEffect(() => {
-    if (wasSeen) progress.set(withDelay(delay, withTiming(1, { duration })));
-  }, [wasSeen, progress, delay, duration]);
-  return progress;
+  if (useReducedMotion()) return null;
+  if (!wasSeen) return keyframes.from;
+  return {
+    animationName: keyframes,
+    animationDuration: duration,
+    animationDelay: delay,
+    animationFillMode: 'backwards',
+    animationTimingFunction: 'ease-in-out',
+  } as const;
 }

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
 import type { Tone } from '@/constants/look';
 import { useEntrance } from '@/hooks/useEntrance';
@@ -16,6 +16,7 @@ const HEIGHT = 132;
 const PADDING = 6;
 const BAR_GAP = 2;
 const MOST_BAR_WIDTH = 28;
+const GROW = { from: { transform: [{ scaleY: 0 }] }, to: { transform: [{ scaleY: 1 }] } };
 const GROW_MS = 500;
 
 export interface ChartColumn {
@@ -43,8 +44,7 @@ export function ColumnChart({ columns, selected, onSelect, children }: ColumnCha
   const slot = width / columns.length;
   const values = columns.flatMap(({ bars }) => bars.map(({ value }) => value));
   const { baseline, extentOf } = barScale(values, PADDING, HEIGHT - PADDING);
-  const progress = useEntrance(GROW_MS);
-  const growing = useAnimatedStyle(() => ({ transform: [{ scaleY: progress.get() }] }));
+  const growing = useEntrance(GROW, GROW_MS);
 
   const handleTouch = (x: number) => onSelect(clamp(Math.floor(x / slot), 0, columns.length - 1));
 

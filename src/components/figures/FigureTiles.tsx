@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { GAP, MARGIN } from '@/constants/look';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -9,7 +9,10 @@ import { Words } from '../basics/Words';
 import { Tappable } from '../controls/Tappable';
 import { BigFigure, figureWidth } from './BigFigure';
 
-const RISE = 12;
+const RISE = {
+  from: { opacity: 0, transform: [{ translateY: 12 }] },
+  to: { opacity: 1, transform: [{ translateY: 0 }] },
+};
 const RISE_MS = 360;
 const STAGGER_MS = 80;
 /** A tile takes a whole row before its figure would shrink below this. */
@@ -23,11 +26,7 @@ interface Figure {
 }
 
 function FigureTile({ icon, label, value, onPress, order }: Figure & { order: number }) {
-  const progress = useEntrance(RISE_MS, order * STAGGER_MS);
-  const rising = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * RISE }],
-  }));
+  const rising = useEntrance(RISE, RISE_MS, order * STAGGER_MS);
   const size = {
     flexBasis: useIsWide() ? '20%' : '40%',
     minWidth: figureWidth(value) * LEAST_FONT_SIZE + 2 * MARGIN,

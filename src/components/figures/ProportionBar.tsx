@@ -1,18 +1,18 @@
 import { clamp } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import type { Tone } from '@/constants/look';
 import { useEntrance } from '@/hooks/useEntrance';
 import { usePalette } from '@/hooks/usePalette';
 
 const HEIGHT = 4;
+const GROW = { from: { transform: [{ scaleX: 0 }] }, to: { transform: [{ scaleX: 1 }] } };
 const GROW_MS = 500;
 
 /** `proportion` is from 0 to 1. Anything below, or no number at all, leaves the bar empty. */
 export function ProportionBar({ proportion, tone = 'accent' }: { proportion: number; tone?: Tone }) {
   const palette = usePalette();
-  const progress = useEntrance(GROW_MS);
-  const growing = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
+  const growing = useEntrance(GROW, GROW_MS);
   const width = `${clamp(proportion || 0, 0, 1) * 100}%` as const;
   return (
     <View style={[styles.track, { backgroundColor: palette.well }]}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { SongTile } from '@/components/basics/Tile';
 import { PALETTES } from '@/constants/look';
@@ -9,14 +9,14 @@ import { songTint } from '@/utils/colour';
 const SIZE = 148;
 /** How far the record stands out of its sleeve. */
 const REACH = 60;
+const SLIDE = { from: { transform: [{ translateX: -REACH }] }, to: { transform: [{ translateX: 0 }] } };
 const SLIDE_MS = 500;
 const GROOVES = [46, 40, 35, 30, 25];
 const { page: VINYL, well: GROOVE } = PALETTES.dark;
 
 /** The song's tile as a sleeve, with its record sliding out. */
 export function RecordSleeve({ songId, title }: { songId: string; title: string }) {
-  const progress = useEntrance(SLIDE_MS);
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: progress.get() * REACH }] }));
+  const sliding = useEntrance(SLIDE, SLIDE_MS);
   return (
     <View aria-hidden style={styles.frame}>
       <Animated.View style={[styles.record, sliding]}>
@@ -34,5 +34,5 @@ export function RecordSleeve({ songId, title }: { songId: string; title: string 
 
 const styles = StyleSheet.create({
   frame: { width: SIZE + REACH },
-  record: { position: 'absolute' },
+  record: { position: 'absolute', left: REACH },
 });
