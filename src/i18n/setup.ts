@@ -1,5 +1,4 @@
 // Hermes has no plural rules, which i18next needs before it starts.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/de.js';

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GrowthCards } from '@/components/money/GrowthCards';
 import { MoneyToCome } from '@/components/money/MoneyToCome';
+import { BelowFold } from '@/components/page/BelowFold';
 import { Column, Columns } from '@/components/page/Columns';
 import { AnswerPage } from '@/components/page/ScrollPage';
 import { SectionHeading } from '@/components/page/SectionHeading';
@@ -30,7 +31,9 @@ const DashboardSections = memo(function DashboardSections({ dashboard }: { dashb
         {topSongsPeriod ? (
           <>
             <TopEarners songs={topSongs} period={topSongsPeriod} />
-            <LatestUsages usages={latestUsages} />
+            <BelowFold>
+              <LatestUsages usages={latestUsages} />
+            </BelowFold>
           </>
         ) : (
           <NothingReported hasSongs={dashboard.songCount > 0} />
