@@ -1,11 +1,14 @@
 import { uniqBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasBeen } from '@/hooks/useHasBeen';
 import { facetKey, toggleFacet, type Facet } from '@/utils/facets';
 import { Chip } from '../controls/Chip';
 import { FACET_KINDS } from './facetKinds';
 import { FacetSheet, type FacetChoice } from './FacetSheet';
+
+/** The others lie past a phone's edge, and follow the first frame. */
+const SUGGESTIONS_IN_VIEW = 2;
 
 /** The chip that opens the sheet of all tags and writers. */
 export function FacetOpener(choice: FacetChoice) {
@@ -25,10 +28,11 @@ export function FacetOpener(choice: FacetChoice) {
 export function FacetChips({ facets, suggested = [], onChange }: FacetChoice & { suggested?: Facet[] }) {
   const { t } = useTranslation();
   const chosenKeys = facets.map(facetKey);
+  const offered = suggested.slice(0, useDeferredValue(Infinity, SUGGESTIONS_IN_VIEW));
   return (
     <>
       <FacetOpener facets={facets} onChange={onChange} />
-      {uniqBy([...facets, ...suggested], facetKey).map((facet) => (
+      {uniqBy([...facets, ...offered], facetKey).map((facet) => (
         <Chip
           key={facetKey(facet)}
           icon={FACET_KINDS[facet.kind].icon}

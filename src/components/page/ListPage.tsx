@@ -7,6 +7,7 @@ import { GAP, MARGIN } from '@/constants/look';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { Paged } from '@/hooks/usePages';
 import { usePalette } from '@/hooks/usePalette';
+import { useWasSeen } from '@/hooks/useWasSeen';
 import { Words } from '../basics/Words';
 import { PillButton } from '../controls/PillButton';
 import { Page, useMeasure, type PageProps } from './Page';
@@ -14,6 +15,7 @@ import { useScrolling } from './useScrolling';
 import { WhenLoaded } from './WhenLoaded';
 
 const ROW_GAP = 8;
+const DRAW_DISTANCE = 250;
 /** About a screenful. The list lays itself out again after each batch. */
 const FIRST_DRAW = { initialDrawBatchSize: 6 };
 
@@ -48,6 +50,8 @@ export function ListPage<Item>({ keyOf, renderRow, lead, empty, ...page }: ListP
   const navigation = useNavigation();
   const measure = useMeasure(isSingleColumn);
   const columns = useIsWide() && !isSingleColumn ? 2 : 1;
+  // No tap can interrupt the laying out of rows, so a tab that is drawn ahead has only those in view.
+  const drawDistance = useWasSeen() ? DRAW_DISTANCE : 0;
   const { refreshControl, paddingBottom } = useScrolling(page);
   return (
     <Page {...page}>
@@ -60,6 +64,7 @@ export function ListPage<Item>({ keyOf, renderRow, lead, empty, ...page }: ListP
           keyExtractor={keyOf}
           numColumns={columns}
           overrideProps={FIRST_DRAW}
+          drawDistance={drawDistance}
           renderItem={({ item, index }) => <View style={styles.cell}>{renderRow(item, index)}</View>}
           ListHeaderComponent={lead ? <View style={[styles.cell, styles.lead]}>{lead}</View> : null}
           ListEmptyComponent={

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { GAP } from '@/constants/look';
 import type { Loaded } from '@/hooks/useLoaded';
@@ -12,10 +12,12 @@ const KEYBOARD_CLEARANCE = 132;
 /** A page of cards. It scrolls the field in use clear of the keyboard. */
 export function ScrollPage({ children, ...page }: PageProps) {
   const measure = useMeasure(page.isSingleColumn);
+  // A tab has its fields in sheets, and is drawn sooner without watching the keyboard.
+  const Scroller = page.isTab ? ScrollView : KeyboardAwareScrollView;
   const { refreshControl, paddingBottom } = useScrolling(page);
   return (
     <Page {...page}>
-      <KeyboardAwareScrollView
+      <Scroller
         tabIndex={0}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -23,7 +25,7 @@ export function ScrollPage({ children, ...page }: PageProps) {
         contentContainerStyle={[measure, styles.content, { paddingBottom }]}
       >
         {children}
-      </KeyboardAwareScrollView>
+      </Scroller>
     </Page>
   );
 }

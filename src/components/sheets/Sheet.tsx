@@ -12,6 +12,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, MARGIN, MEASURE } from '@/constants/look';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useHasBeen } from '@/hooks/useHasBeen';
 import { usePalette } from '@/hooks/usePalette';
 import { IsOnCard } from '@/hooks/useWellColour';
 import { Words } from '../basics/Words';
@@ -64,11 +65,7 @@ function Grip() {
   return <View style={[styles.grip, { backgroundColor: usePalette().muted }]} />;
 }
 
-/**
- * A bottom sheet. Its content is mounted only while it shows, and gets new props a moment late: a field whose
- * `value` comes from outside the sheet would drop letters and lose its caret.
- */
-export function Sheet({ title, isOpen, onClose, isTall = false, children }: SheetProps) {
+function OpenedSheet({ title, isOpen, onClose, isTall = false, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - MEASURE.single) / 2);
@@ -138,6 +135,14 @@ export function Sheet({ title, isOpen, onClose, isTall = false, children }: Shee
       )}
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet. Its content is mounted only while it shows, and gets new props a moment late: a field whose
+ * `value` comes from outside the sheet would drop letters and lose its caret.
+ */
+export function Sheet(sheet: SheetProps) {
+  return useHasBeen(sheet.isOpen) && <OpenedSheet {...sheet} />;
 }
 
 const styles = StyleSheet.create({
