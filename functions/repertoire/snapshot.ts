@@ -3,7 +3,7 @@ import type { Backend } from '../backend';
 import type { MemberContext } from '../http/callers';
 import { memberDocument, readMember, toMember, type Member } from '../members/member';
 import { recordOf } from '../storage/documents';
-import { keepPacks, releasePacks } from '../storage/packs';
+import { holdingSmallPacks, keepPacks, releasePacks } from '../storage/packs';
 import { transact } from '../storage/transactions';
 import { readValue, writeValues } from '../storage/values';
 import { commonTags, facetIndexOf } from './facets';
@@ -61,13 +61,14 @@ export async function refreshSnapshot(backend: Backend, memberId: string) {
 
   const rows = await readRepertoire(backend, member);
   const label = { ownerId: memberId, purpose: 'repertoire' };
-  const packId = await writeValues(backend, label, { rows, ...indexesOf(rows) });
+  const packing = holdingSmallPacks(backend);
+  const packId = await writeValues(packing, label, { rows, ...indexesOf(rows) });
   await transact(backend, async (transaction) => {
     const reference = memberDocument(backend, memberId);
     const { snapshot } = toMember(await transaction.get(reference)).repertoire;
     if (snapshot && snapshot.revision >= revision) return;
     transaction.update(reference, { 'repertoire.snapshot': { packId, revision } });
-    keepPacks(backend, transaction, [packId]);
+    keepPacks(packing, transaction, [packId]);
     releasePacks(backend, transaction, snapshot ? [snapshot.packId] : []);
   });
 }
