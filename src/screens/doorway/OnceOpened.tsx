@@ -1,9 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { startTransition, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
-import { TABS } from '@/components/shell/TabBar';
 import { useHasBeen } from '@/hooks/useHasBeen';
 import { WasSeen } from '@/hooks/useWasSeen';
 import { useSessionStore } from '@/store/sessionStore';
+
+/** Payments is the quickest to draw on a tap, so it can best afford to wait. */
+const LATER_TURNS = ['reports', 'repertoire', 'payments'];
 
 /** Each turn is one background render, so a tap throws away the work on one screen and not on all. */
 function useHasHadTurn(hasStarted: boolean, ownTurn: number) {
@@ -18,8 +20,7 @@ function useHasHadTurn(hasStarted: boolean, ownTurn: number) {
 function OnceOpened({ name, children }: { name: string; children: ReactElement }) {
   const hasOpened = useHasBeen(useSessionStore((session) => session.phase === 'open'));
   const wasSeen = useHasBeen(useIsFocused());
-  const tab = TABS.findIndex((each) => each.name === name);
-  const isDue = useHasHadTurn(hasOpened, Math.max(tab, 0)) || (hasOpened && wasSeen);
+  const isDue = useHasHadTurn(hasOpened, LATER_TURNS.indexOf(name) + 1) || (hasOpened && wasSeen);
   return <WasSeen value={useDeferredValue(wasSeen)}>{isDue && children}</WasSeen>;
 }
 
