@@ -15,8 +15,10 @@ import { writeVolume } from '../../functions/ledger/volume';
 import { findMember } from '../../functions/members/member';
 import { statementFacts } from '../../functions/payments/payment';
 import { assembleLines } from '../../functions/statements/parts';
-import { noise, watchCommits } from '../support/limits';
+import { FILLING_MS, noise, watchCommits } from '../support/limits';
 import { memberWithSong, usageLine } from '../support/society';
+
+jest.setTimeout(FILLING_MS);
 
 const { instance, expectCommitsToFit } = watchCommits();
 

@@ -8,9 +8,11 @@ import { bytesOfRow } from '../../functions/repertoire/size';
 import { readRepertoire } from '../../functions/repertoire/snapshot';
 import { writeValues } from '../../functions/storage/values';
 import { runOfficeCommand, temporaryFile } from '../support/commandLine';
-import { fullTags, noise, watchCommits } from '../support/limits';
+import { FILLING_MS, fullTags, noise, watchCommits } from '../support/limits';
 import { songUnderReview } from '../support/registration';
 import { importSongs, memberWithSong } from '../support/society';
+
+jest.setTimeout(FILLING_MS);
 
 const { instance, expectCommitsToFit } = watchCommits();
 

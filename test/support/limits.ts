@@ -6,6 +6,9 @@ import { startInstance } from './instance';
 // The emulator refuses a document over 1 MiB and a commit over this, so a write that succeeds kept within both.
 const COMMIT_LIMIT = 4 * 1024 * 1024;
 
+/** Filling a limit takes about a minute, and a slow machine must not fail for that. */
+export const FILLING_MS = 600_000;
+
 const IDEOGRAPHS = { first: 0x20000, count: 0xa6d0 };
 
 /** Random characters of four bytes each. */
