@@ -11,9 +11,13 @@ import { HOST, PORTS, PROJECT_ID } from '../local';
 const GRPC_PREFIX_BYTES = 5;
 /** A status that the SDK does not try again after. */
 const PERMISSION_DENIED = '7';
+const ABORTED = '10';
 
-/** `drop` stops a commit on its way to Firestore. `lose` lets it through, and stops the answer. */
-type CommitFate = 'pass' | 'drop' | 'lose';
+/**
+ * `drop` stops a commit on its way to Firestore, and `abort` does so as a lost race would.
+ * `lose` lets it through, and stops the answer.
+ */
+type CommitFate = 'pass' | 'drop' | 'abort' | 'lose';
 
 export interface RelayWatcher {
   onCommit?: (bytes: number, documents: number) => CommitFate | Promise<CommitFate>;
@@ -60,13 +64,15 @@ export async function startFirestoreRelay({ onCommit, onRead }: RelayWatcher) {
     const question = await buffer(stream.iterator({ destroyOnReturn: false }));
     const fate =
       (method.endsWith('/Commit') && (await onCommit?.(question.length, countWrites(question)))) || 'pass';
-    const answer = fate === 'drop' ? undefined : await ask(headers, question);
+    const answer = fate === 'drop' || fate === 'abort' ? undefined : await ask(headers, question);
     if (answer && /BatchGet|Query/.test(method)) onRead?.(countMessages(answer.body));
 
     const passed = fate === 'pass' ? answer : undefined;
     stream.respond({ 'content-type': 'application/grpc' }, { waitForTrailers: true });
     stream.on('wantTrailers', () =>
-      stream.sendTrailers(passed?.status ?? { 'grpc-status': PERMISSION_DENIED }),
+      stream.sendTrailers(
+        passed?.status ?? { 'grpc-status': fate === 'abort' ? ABORTED : PERMISSION_DENIED },
+      ),
     );
     stream.end(passed?.body);
   }

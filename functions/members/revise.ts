@@ -49,6 +49,8 @@ async function isMoving(context: OfficeContext, member: Member, email: string) {
 export async function reviseMember(context: OfficeContext, input: Revision) {
   const { email, disabled, replaceAccount } = input;
   const { id } = await findMember(context, input.member);
+  // A transaction that runs again finds the account moved, and must still queue its mail.
+  let hasMoved = false;
 
   return transact<Answer<typeof updateMember>>(context, async (transaction) => {
     const before = toMember(await transaction.get(memberDocument(context, id)));
@@ -57,9 +59,10 @@ export async function reviseMember(context: OfficeContext, input: Revision) {
     if (changes.ipiNumber) await requireFreeIpi(context, transaction, changes.ipiNumber);
 
     // The account changes after every check and before the record. Both steps can safely be repeated.
-    if (email && (await isMoving(context, before, email))) {
+    if (email && (hasMoved || (await isMoving(context, before, email)))) {
       changes.email = email;
       await moveAccount(context, id, { email, replaceAccount });
+      hasMoved = true;
       await readdressMail(context, transaction, { from: before.email, to: email });
       queuePasswordMail(context, transaction, { to: member, letter: newAddressLetter });
     }

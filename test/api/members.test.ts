@@ -5,6 +5,7 @@ import { API_URL } from '../../dev/local';
 import { SAMPLE_OPERATOR } from '../../dev/logins';
 import { choosePassword, freshEmail, signUp, tokenFor } from '../support/accounts';
 import { freshIpi } from '../support/identifiers';
+import { startInstance } from '../support/instance';
 import { linkIn, mailsTo, mailTo } from '../support/mail';
 import { auditOf } from '../support/records';
 import { http, newMember, office } from '../support/society';
@@ -15,6 +16,14 @@ const update = ({ email }, changes) => office.send(updateMember, { member: email
 const accountWith = (token) => http('GET', `${API_URL}/me`, token);
 const outcomesOf = async (calls) =>
   (await Promise.allSettled(calls)).map(({ value, reason }) => value?.outcome ?? reason.code).sort();
+
+async function memberWithoutAccount() {
+  const member = await add();
+  // The invitation needs the account, and would otherwise wait for a retry that the emulator never makes.
+  await mailsTo(member.email);
+  await (await localAuth()).deleteUser(member.id);
+  return member;
+}
 
 describe('adding a member', () => {
   test('invites them in their language, with a link that works once', async () => {
@@ -89,12 +98,23 @@ describe('updating a member', () => {
   });
 
   test('to the address that they have lets them in again after they deleted their own account', async () => {
-    const { id, email } = await add();
-    await (await localAuth()).deleteUser(id);
+    const { id, email } = await memberWithoutAccount();
     await update({ email }, { email });
 
     await choosePassword(linkIn(await mailTo(email, 'Your new Songtally address')), 'back-again');
     expect((await accountWith(await tokenFor(email, 'back-again'))).body.id).toBe(id);
+  });
+
+  test('still mails the link to a restored account where its transaction has to run again', async () => {
+    const { email } = await memberWithoutAccount();
+    const fates = ['abort'];
+    const instance = await startInstance({ onCommit: () => fates.pop() });
+
+    const updating = instance.office.send(updateMember, { member: email, email }).finally(instance.stop);
+    expect(await updating).toMatchObject({ outcome: 'updated' });
+    expect(
+      await choosePassword(linkIn(await mailTo(email, 'Your new Songtally address')), 'back-again'),
+    ).toBe(true);
   });
 
   test("refuses another's address or IPI, and changes nothing", async () => {
