@@ -1,5 +1,6 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { countBy, groupBy, sumBy } from 'es-toolkit';
 import pMap from 'p-map';
+import { yearOf } from '@domain/calendar';
 import type { Backend } from '../backend';
 import { volumesHolding, type StatementRecord } from './ledger';
 import { readVolumes, writeVolume, type Volume } from './volume';
@@ -11,10 +12,23 @@ import { readVolumes, writeVolume, type Volume } from './volume';
 const SMALL_STATEMENT_LINES = 20_000;
 const LINES_PER_BUNDLE = 60_000;
 const STATEMENTS_PER_BUNDLE = 50;
+const MONTHS_IN_TWO_YEARS = 24;
+
+/** Those that come more often than monthly, over their year and the last. The others are as few as bundles. */
+function frequentAmong(statements: readonly StatementRecord[]) {
+  const issuedIn = countBy(statements, ({ issuedOn }) => yearOf(issuedOn));
+  return statements.filter(({ issuedOn }) => {
+    const year = yearOf(issuedOn);
+    return issuedIn[year]! + (issuedIn[year - 1] ?? 0) > MONTHS_IN_TWO_YEARS;
+  });
+}
 
 function groupsToBundle(statements: readonly StatementRecord[]): StatementRecord[][] {
   const small = statements.filter(({ lines }) => lines < SMALL_STATEMENT_LINES);
-  const byMonth = groupBy(small, ({ currency, issuedOn }) => `${currency} ${issuedOn.slice(0, 7)}`);
+  const byMonth = groupBy(
+    frequentAmong(small),
+    ({ currency, issuedOn }) => `${currency} ${issuedOn.slice(0, 7)}`,
+  );
   return Object.values(byMonth).flatMap((month) => {
     const groups: StatementRecord[][] = [];
     for (const statement of month) {

@@ -49,10 +49,10 @@ const anyFilter = fc.record({
   currency: fc.constantFrom('EUR', 'EUR', 'JPY', 'KWD'),
 });
 
-/** Large and small statements, several issued in one month, one replaced and one withdrawn. */
+/** Large and small statements, enough in one month to be bundled, one replaced and one withdrawn. */
 const STATEMENTS = [
   ['large', 22_000, 'EUR', 500],
-  ...range(6).map((number) => [`small ${number}`, 150, 'EUR', 362 + number]),
+  ...range(28).map((number) => [`small ${number}`, 40, 'EUR', 362 + (number % 6)]),
   ['recent', 400, 'EUR', 3],
   ['yen', 300, 'JPY', 400],
   ['dinars', 40, 'KWD', 10],
