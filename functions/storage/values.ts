@@ -14,9 +14,10 @@ const ZIPS_AT_ONCE = 4;
 const MEMORY_PER_ENCODED_BYTE = 3;
 
 const cbor = new Encoder({ useRecords: false, variableMapSize: true });
-const zip = (bytes: Buffer) => promisify(gzip)(bytes, { level: GZIP_LEVEL });
+const [gzipAsync, gunzipAsync] = [promisify(gzip), promisify(gunzip)];
+const zip = (bytes: Buffer) => gzipAsync(bytes, { level: GZIP_LEVEL });
 /** With room for all of the output, it leaves the main thread once and not for every 16 kB. */
-const unzip = (bytes: Buffer) => promisify(gunzip)(bytes, { chunkSize: bytes.length * USUAL_ZIP_RATIO });
+const unzip = (bytes: Buffer) => gunzipAsync(bytes, { chunkSize: bytes.length * USUAL_ZIP_RATIO });
 
 const keyOf = ({ packId, name }: ItemAddress) => `${packId}/${name}`;
 

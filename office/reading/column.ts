@@ -19,6 +19,7 @@ export class CellStore {
   private numberCodes = noCodes();
   private readonly cells: Cell[] = [];
   private codes = new Int32Array(1024);
+  private above: Cell | undefined;
 
   constructor(private readonly holdsFigures: boolean) {}
 
@@ -36,7 +37,8 @@ export class CellStore {
       this.codes = new Int32Array(row * 2);
       this.codes.set(full);
     }
-    this.codes[row] = this.codeOf(cell);
+    this.codes[row] = cell === this.above ? this.codes[row - 1]! : this.codeOf(cell);
+    this.above = cell;
   }
 
   finish() {
