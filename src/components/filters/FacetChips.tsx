@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasBeen } from '@/hooks/useHasBeen';
+import { useHasHadTurn } from '@/hooks/useHasHadTurn';
 import { facetKey, toggleFacet, type Facet } from '@/utils/facets';
 import { Chip } from '../controls/Chip';
 import { FACET_KINDS } from './facetKinds';
@@ -28,7 +29,7 @@ export function FacetOpener(choice: FacetChoice) {
 export function FacetChips({ facets, suggested = [], onChange }: FacetChoice & { suggested?: Facet[] }) {
   const { t } = useTranslation();
   const chosenKeys = facets.map(facetKey);
-  const offered = suggested.slice(0, useDeferredValue(Infinity, SUGGESTIONS_IN_VIEW));
+  const offered = suggested.slice(0, useHasHadTurn() ? Infinity : SUGGESTIONS_IN_VIEW);
   return (
     <>
       <FacetOpener facets={facets} onChange={onChange} />

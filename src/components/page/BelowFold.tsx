@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useHasHadTurn } from '@/hooks/useHasHadTurn';
 
 /** Mounts in the background, so that the first screenful is painted without waiting for it. */
 export function BelowFold({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) && children;
+  return useHasHadTurn() && children;
 }

@@ -1,26 +1,18 @@
 import { useIsFocused } from 'expo-router';
-import { startTransition, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useHasBeen } from '@/hooks/useHasBeen';
+import { useHasHadTurn } from '@/hooks/useHasHadTurn';
 import { WasSeen } from '@/hooks/useWasSeen';
 import { useSessionStore } from '@/store/sessionStore';
 
 /** Payments is the quickest to draw on a tap, so it can best afford to wait. */
-const LATER_TURNS = ['reports', 'repertoire', 'payments'];
-
-/** Each turn is one background render, so a tap throws away the work on one screen and not on all. */
-function useHasHadTurn(hasStarted: boolean, ownTurn: number) {
-  const [turn, setTurn] = useState(-1);
-  useEffect(() => {
-    if (hasStarted && turn < ownTurn) startTransition(() => setTurn(turn + 1));
-  }, [hasStarted, turn, ownTurn]);
-  return turn === ownTurn;
-}
+const TAB_TURNS = ['reports', 'repertoire', 'payments'];
 
 /** The screen in front mounts at once. The others follow in the background, from what is saved on the device. */
 function OnceOpened({ name, children }: { name: string; children: ReactElement }) {
   const hasOpened = useHasBeen(useSessionStore((session) => session.phase === 'open'));
   const wasSeen = useHasBeen(useIsFocused());
-  const isDue = useHasHadTurn(hasOpened, LATER_TURNS.indexOf(name) + 1) || (hasOpened && wasSeen);
+  const isDue = useHasHadTurn(hasOpened && !wasSeen, TAB_TURNS.indexOf(name)) || (hasOpened && wasSeen);
   return <WasSeen value={useDeferredValue(wasSeen)}>{isDue && children}</WasSeen>;
 }
 
