@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
 import { toPart } from '../../dev/backend/publishing';
 import { publishStatement, uploadStatementPart } from '../../domain/calls/office/statements';
+import { readLedger } from '../../functions/ledger/ledger';
+import { findMember } from '../../functions/members/member';
 import { startInstance } from '../support/instance';
 import { ballast } from '../support/limits';
 import { differencesOf } from '../support/records';
@@ -49,6 +52,19 @@ async function publishing(ref, totalAfter, { isLarge = false } = {}) {
   };
 }
 
+async function replacingInBundle() {
+  const replacing = await publishing('Q2', 3100, { isLarge: true });
+  const { member } = replacing;
+  for (const count of range(23)) {
+    await publishLines(member, `S${count}`, [
+      { songId: member.songId, playedAt: '2020-03', micros: 0, count },
+    ]);
+  }
+  const { bundles } = await readLedger(dying.backend, await findMember(dying.backend, member.email));
+  expect(bundles).not.toEqual([]);
+  return replacing;
+}
+
 async function registering() {
   const member = await memberWithSong();
   const shares = [{ partyId: member.partyId, role: 'author', percent: 100 }];
@@ -85,6 +101,7 @@ it.each([
   ['a replace', () => publishing('Q2', 3100)],
   ['a large publish', () => publishing('Q3', 3300, { isLarge: true })],
   ['a large replace', () => publishing('Q2', 3100, { isLarge: true })],
+  ['a replace within a bundle', replacingInBundle],
   ['a registration', registering],
   ['a signature', signing],
 ])(
